@@ -1,3 +1,4 @@
+export * from './data/library'
 export * from './domain/entitlement'
 export * from './domain/home'
 export * from './domain/library'
