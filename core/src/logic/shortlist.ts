@@ -1,0 +1,26 @@
+/** The part of a home that the helper is shown. */
+import type { Home } from '../domain/home'
+import type { Step } from '../domain/records'
+import { SHORTLIST_LIMIT, type Candidate } from '../ports/functions'
+import { offerStep } from './offers'
+import { listRooms } from './rooms'
+import { draftOf } from './steps'
+
+export interface HomeSummary {
+  rooms: string[]
+  candidates: Candidate[]
+}
+
+export function describeHome(home: Home, bestFirst: readonly Step[]): HomeSummary {
+  return {
+    rooms: listRooms(home)
+      .slice(0, SHORTLIST_LIMIT)
+      .map((room) => room.name),
+    candidates: bestFirst.slice(0, SHORTLIST_LIMIT).flatMap((step) => {
+      const { roomName } = offerStep(home, step)
+      return roomName
+        ? { ...draftOf(step), id: step.id, taskId: step.taskId, order: step.order, roomName }
+        : []
+    }),
+  }
+}
