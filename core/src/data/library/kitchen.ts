@@ -96,13 +96,7 @@ export const KITCHEN: readonly LibraryTask[] = [
     ],
     steps: [
       step('Stack the plates on the table', 1, 4, 'Stack two plates', 'Put a fork on a plate'),
-      step(
-        'Make one pile of the table’s papers',
-        2,
-        4,
-        'Pile up three papers',
-        'Pick up one paper',
-      ),
+      step('Pile up the papers on the table', 2, 4, 'Pile up three papers', 'Pick up one paper'),
       step('Put table clutter in a basket', 3, 5, 'Clear one place to eat', 'Move one thing aside'),
       step('Wipe the crumbs off the table', 1, 3, 'Wipe where you sit', 'Pick up a napkin'),
     ],
