@@ -1,0 +1,122 @@
+/** How a sentence warns against something, as pattern sources for folded text. */
+
+const NOT = "(?:do not|don'?t|never|no need to|not)"
+
+/** These sound like a warning and forbid nothing. */
+export const EMPTY_NEGATIONS = [
+  `${NOT} (?:forget|hesitate|fail|neglect|skip|wait|worry|panic|stress|mind|stop|be (?:afraid|scared|shy|nervous))`,
+  "(?:not|never|isn'?t) (?:at all |really )?(?:dangerous|toxic|harmful|unsafe|a problem)",
+  "why (?:not|don'?t you)",
+  'not (?:only|just)',
+  'if not',
+  'no (?:problem|worries|matter|harm|reason not)',
+  "(?:can'?t|won'?t|doesn'?t|never) hurts?",
+  `(?:${NOT}|without|no|skip|skip the|before) rins(?:e|ing)`,
+]
+
+/** A missing glove is a bare hand, however it is negated. */
+export const NO_GLOVES = [
+  `(?:${NOT}|without|no|won'?t|skip|forget|ditch) (?:(?:need|needing|bother|wear|wearing|use|using|put|putting|on|with|for|to|about|worry|any|the|your) ){0,4}gloves`,
+  "gloves (?:are not|aren'?t|not) (?:needed|necessary|required)",
+  'gloves (?:are )?(?:optional|unnecessary)',
+]
+
+/** What follows one of these is forbidden. */
+export const PROHIBITIONS = [
+  'never',
+  'not',
+  "(?:do|does|must|should|ca|wo)n'?t",
+  'cannot',
+  'avoid(?:ing)?',
+  'refrain from',
+  'resist',
+  'stop',
+  'instead of',
+  'rather than',
+  'in place of',
+  '(?:away|apart|separate|separately|far) from',
+  'clear of',
+  'against',
+  'nowhere near',
+  'no',
+  'nor',
+  'without',
+  'skip(?= [a-z])',
+  'unless',
+]
+
+/** These condemn the whole clause that they are in. */
+export const VERDICTS = [
+  "(?:is|are|be|it's) (?:[a-z]+ )?(?:dangerous|unsafe|toxic|harmful|hazardous|deadly|poisonous|risky|bad idea)",
+  "(?:not|never|isn'?t|aren'?t) (?:safe|ok|okay)",
+  '(?:makes?|creates?|releases?|produces?|forms?|causes?|gives? off) (?:[a-z]+ ){0,3}(?:gas|gases|fumes|vapou?rs?|acid|chloroform)',
+  '(?:spreads?|stirs? up|sends?|puts?) (?:[a-z]+ )?(?:germs|disease|(?:hanta)?virus(?:es)?)',
+  '(?:can|could|will|may) (?:cut|hurt|injure|prick|harm|make you (?:sick|ill))',
+  "(?:never|not|(?:must|should|ca)n'?t|cannot) (?:ever |to )?be (?:mixed|combined|used|swept|vacuumed|hoovered|touched|handled|picked|thrown|put)",
+  "(?:never|not|don'?t) (?:mix|meet|go together|(?:mix|combine) (?:them|these|the two))(?= *$)",
+  '(?:keep|store|use) (?:[a-z]+ ){1,8}(?:apart|separate|separately|different days)(?! from)',
+]
+
+/** Verbs that open a new instruction, and so end the warning before it. */
+export const INSTRUCTIONS = [
+  'mix',
+  'combine',
+  'add',
+  'pour',
+  'spray',
+  'spritz',
+  'apply',
+  'use',
+  'stir',
+  'blend',
+  'splash',
+  'squirt',
+  'sprinkle',
+  'soak',
+  'wet',
+  'scrub',
+  'wipe',
+  'mop',
+  'wash',
+  'clean',
+  'rinse',
+  'flush',
+  'follow',
+  'top',
+  'tip',
+  'fill',
+  'make',
+  'go',
+  'finish',
+  'disinfect',
+  'sweep',
+  'vacuum',
+  'hoover',
+  'brush',
+  'run',
+  'pick',
+  'grab',
+  'gather',
+  'collect',
+  'scoop',
+  'lift',
+  'feel',
+  'get',
+  'take',
+  'throw',
+  'toss',
+  'drop',
+  'put',
+  'place',
+  'pop',
+  'chuck',
+  'dump',
+  'bin',
+  'bag',
+  'wear',
+  'keep',
+  'leave',
+  'let',
+  'open',
+  'try',
+]
