@@ -4,20 +4,24 @@ import path from 'node:path'
 import { build } from 'esbuild'
 import functionsPackage from '../../../functions/package.json'
 import rootPackage from '../../../package.json'
+import { fromRoot } from './stack'
 
-export async function bundleFunctions(entry: string, outDir: string): Promise<void> {
+/** Resolves with the files that went into the bundle, as paths from the repository's root. */
+export async function bundleFunctions(entry: string, outDir: string): Promise<string[]> {
   // Cloud Functions installs these two. The rest is bundled: it cannot install a workspace package.
   const dependencies = {
     'firebase-admin': functionsPackage.dependencies['firebase-admin'],
     'firebase-functions': functionsPackage.dependencies['firebase-functions'],
   }
-  await build({
+  const { metafile } = await build({
+    absWorkingDir: fromRoot(),
     entryPoints: [entry],
     outfile: path.join(outDir, 'index.js'),
     bundle: true,
     platform: 'node',
     target: 'node20',
     external: Object.keys(dependencies),
+    metafile: true,
     logLevel: 'silent',
   })
   const manifest = {
@@ -32,4 +36,5 @@ export async function bundleFunctions(entry: string, outDir: string): Promise<vo
     ),
   }
   await writeFile(path.join(outDir, 'package.json'), JSON.stringify(manifest, null, 2))
+  return Object.keys(metafile.inputs)
 }
