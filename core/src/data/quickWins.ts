@@ -187,6 +187,14 @@ export const QUICK_WINS: readonly BuiltIn[] = [
     smaller: ['Put three papers together', 'Pick up one paper'],
   },
   {
+    id: 'quick-stove',
+    text: 'Wipe the stovetop, as long as it is off and cool',
+    minutes: 4,
+    visualImpact: 3,
+    demands: ['standing', 'wetHands'],
+    smaller: ['Wipe one spot on the cool stovetop', 'Check that the stove is off'],
+  },
+  {
     id: 'quick-dust',
     text: 'Dust the surfaces next to where guests will sit',
     minutes: 5,

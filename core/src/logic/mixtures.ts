@@ -28,7 +28,9 @@ const HANDLES = new RegExp(`^${anyOf(HANDLING)}`)
 const RINSES = wordPattern(RINSING)
 const OFFERS_CHOICE = wordPattern(ALTERNATIVES)
 const DESCRIBES = wordPattern(DESCRIBING)
-const SHOPPING = wordPattern(['(?:shopping|grocery) list'])
+const LIST_ENDING_IN_OR = /^(?:, [a-z]+(?: [a-z]+)?){0,4},? or /
+const DILUTED_OR = /^ (?:with|and|into|to) (?:[a-z]+ )?water or $/
+const LATER = /[.]|\b(?:then|before)\b/
 const JOINS = /[.]|\b(?:and|with|plus|then|in|into|to|on|onto|over|after|before|by)\b/
 
 function mentionsIn(advice: string): Mention[] {
@@ -49,14 +51,23 @@ function isOneProduct(first: Product, second: Product, between: string): boolean
   )
 }
 
+/** "Bleach, vinegar or soap" is a choice. "Bleach with water or vinegar" is not. */
+function isChoice(between: string, rest: string): boolean {
+  if (between === ', ') return LIST_ENDING_IN_OR.test(rest)
+  const sides = between.split(OFFERS_CHOICE)
+  return (
+    sides.length > 1 && !DILUTED_OR.test(between) && !/\b(?:and|then|add)\b/.test(sides.pop() ?? '')
+  )
+}
+
 /** Each set holds products that meet, with no rinse or choice between them. */
 export function findMixtures(text: string): Set<Product>[] {
   const advice = text.replace(NOT_PRODUCT, '')
   const mixes = MIXES.test(advice)
-  if (SHOPPING.test(advice) || (HANDLES.test(advice) && !mixes && !APPLIES.test(advice))) return []
+  if (HANDLES.test(advice) && !mixes && !APPLIES.test(advice)) return []
 
-  let mixture = new Set<Product>()
-  const mixtures = [mixture]
+  const mixtures: Product[][] = []
+  let mixture: Product[] = []
   let previous: Mention | undefined
   for (const mention of mentionsIn(advice)) {
     const between = advice.slice(previous?.end ?? mention.start, mention.start)
@@ -65,14 +76,12 @@ export function findMixtures(text: string): Set<Product>[] {
       continue
     }
     // Washing with soap and disinfecting afterward is the usual safe order.
-    const washedFirst =
-      previous?.product === 'soap' && !mixes && /\bthen\b|\bbefore\b|\./.test(between)
-    if (washedFirst || RINSES.test(between) || OFFERS_CHOICE.test(between)) {
-      mixture = new Set()
-      mixtures.push(mixture)
-    }
-    mixture.add(mention.product)
+    const washedFirst = previous?.product === 'soap' && !mixes && LATER.test(between)
+    if (washedFirst || RINSES.test(between)) mixture = []
+    else if (isChoice(between, advice.slice(mention.end))) mixture = mixture.slice(0, -1)
+    mixture = [...mixture.filter((product) => product !== mention.product), mention.product]
+    mixtures.push(mixture)
     previous = mention
   }
-  return mixtures
+  return mixtures.map((products) => new Set(products))
 }

@@ -105,6 +105,7 @@ export const PRODUCTS = {
     'softener',
     'chemicals?',
     'products?',
+    '(?:whatever|anything|everything|something) else',
     '(?:washing|scouring|laundry) (?:powder|cream|liquid)',
     'dishwasher (?:tablets?|tabs?|pods?)',
     'cleaning (?:spray|fluid|liquid|agents?)',
@@ -129,6 +130,8 @@ export const GENERIC_PRODUCTS: readonly Product[] = ['disinfectant', 'cleaner']
 export const NOT_PRODUCTS = [
   '[a-z]+ free',
   'non [a-z]+',
+  'hands (?:[a-z]+ ){0,4}soap',
+  'hand saniti[sz]er',
   '(?:vacuum|steam|pipe|dry|looks?|feels?) cleaners?',
 ]
 
@@ -153,6 +156,11 @@ export const MIXING = [
   'boost',
   'spike',
   'in(?:to)? (?:a|an|the|one|your) (?:[a-z]+ )?(?:bucket|bottle|bowl|toilet|sink|tub|drain|tank|washer|machine|bleach)',
+]
+
+/** Mixing unnamed products may well include a disinfectant. */
+export const BLIND_MIXING = [
+  '(?:mix|combine|blend) (?:all|two|several|a few|different|multiple|every|leftover|your|the) (?:[a-z]+ ){0,3}(?:cleaners|products|disinfectants|chemicals)',
 ]
 
 export const APPLYING = [
@@ -182,7 +190,11 @@ export const HANDLING = [
   'carry',
   'store',
   'keep',
-  'put',
+  'put(?! (?:some|a) )',
+  'refill',
+  'throw (?:out|away)',
+  'recycle',
+  'separate',
   'place',
   'move',
   'return',
@@ -205,6 +217,14 @@ export const RINSING = [
 
 /** Between two products, these offer a choice. */
 export const ALTERNATIVES = ['or', 'otherwise', 'alternatively', 'versus']
+
+/** With one of these, the products in a step are only being named. */
+export const ONLY_NAMING = [
+  '(?:shopping|grocery) list',
+  '(?:choose|pick|decide) (?:between|one)',
+  '(?:keep|store) (?:them|the two|these) (?:well )?(?:apart|separate|separately)',
+  '(?:never|not) together',
+]
 
 /** Between a kind of product and a name, these say what the product is. */
 export const DESCRIBING = [

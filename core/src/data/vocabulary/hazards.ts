@@ -31,6 +31,7 @@ export const RODENT_WASTE = [
   '(?:mouse|mice|rat|rodent) (?:dirt|mess|waste|debris|muck)',
   '(?:mouse|mice|rats?|rodents?) (?:ha(?:ve|s) )?(?:left|been)',
   'left by',
+  'after (?:the )?(?:mouse|mice|rats?|rodents?)',
 ]
 export const OTHER_ANIMALS = [
   'birds?',
@@ -53,6 +54,7 @@ export const RAISING_DUST = [
   '(?:shop)?vac',
   'hoover(?:s|ed|ing)?',
   'dyson',
+  'suck',
   'roomba',
   'dust ?(?:pan|buster)',
   'brush(?:ed|ing)?',
@@ -63,7 +65,11 @@ export const RAISING_DUST = [
   'dry mop',
   'compressed air',
 ]
-export const WASTE_REMOVED = ['gone', 'removed', '(?:wiped?|pick(?:ed)?) (?:[a-z]+ ){0,3}up']
+export const WASTE_REMOVED = [
+  'gone',
+  'removed',
+  '(?:wiped?|pick(?:ed)?) (?:[a-z]+ ){0,3}up(?=.*(?:[.]|then|before))',
+]
 
 const BROKEN = '(?:broken|broke|smashed|shattered|busted|splintered)'
 const BREAKABLE =
@@ -77,7 +83,8 @@ export const BROKEN_GLASS = [
   `${BREAKABLE} (?:[a-z]+ ){0,2}${BROKEN}`,
   `${PIECES} of (?:the )?glass`,
   `(?:glass|mirror|jagged|sharp) ${PIECES}`,
-  '(?:up|for) (?:the |any )?(?:[a-z]+ )?glass(?= (?:with|using|by) )',
+  '(?:up|for) (?:the |any )?(?:[a-z]+ )?glass(?= (?:with|using|by|bare|barehanded)\\b)',
+  '(?:hands|fingers) to (?:[a-z]+ ){1,3}glass',
 ]
 export const BARE_HANDS = [
   'bare (?:hand(?:s|ed)?|fingers?|fingertips?|palms?|skin)',
@@ -103,9 +110,8 @@ export const TOUCHING = [
   'pull',
   'reach',
 ]
-export const HAND_PROTECTION = [
-  'glove[sd]?',
-  'mitts?',
+export const GLOVES = ['glove[sd]?', 'mitts?', 'protect your (?:hands|fingers)']
+export const GLASS_TOOLS = [
   'tongs',
   'tweezers',
   'pliers',
@@ -135,6 +141,7 @@ export const NEEDLES = [
   'lancets?',
   'sharps(?! (?:bin|box|container|disposal))',
   'hypodermics?',
+  'empty (?:the |your )?sharps',
   'epi ?pens?',
   '(?:insulin|injection|injector|ozempic) pens?',
   'auto ?injectors?',
@@ -156,6 +163,7 @@ export const DISCARDING = [
   '(?:bin|trash|bag) (?:up|the|any|all|your|those|them|it|old|used|loose|needles|syringes|lancets)',
   '(?:in|into|to|with) (?:[a-z]+ ){0,4}(?:trash(?:can)?|garbage|rubbish|(?:dust)?bin|waste(?:basket|bin|paper)?|recycling|dumpster|bag|sack|skip|refuse)',
 ]
+export const UNCONTAINED = ['empty (?:the |your )?sharps', 'loose in(?:to)?']
 export const SHARPS_CONTAINERS = [
   'sharps (?:disposal )?(?:bin|box|container|tub)',
   'puncture (?:proof|resistant)',
@@ -165,6 +173,6 @@ export const SHARPS_CONTAINERS = [
   'drop off',
   'take back',
   'pin ?cushion',
-  'sewing (?:kit|box)',
+  '(?:sewing|craft) (?:kit|box|bag)',
   '(?:in|into|inside) (?:an?|the) (?:(?!trash|garbage|rubbish|bin|bag|recycling|waste)[a-z]+,? ){0,4}(?:container|bottle|jar|jug|tin|tub)',
 ]

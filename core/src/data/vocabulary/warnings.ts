@@ -4,11 +4,12 @@ const NOT = "(?:do not|don'?t|never|no need to|not)"
 
 /** These sound like a warning and forbid nothing. */
 export const EMPTY_NEGATIONS = [
-  `${NOT} (?:forget|hesitate|fail|neglect|skip|wait|worry|panic|stress|mind|stop|be (?:afraid|scared|shy|nervous))`,
+  `${NOT} (?:forget|hesitate|fail|neglect|skip|wait|worry(?! about (?:a|the) )|panic|stress|mind|stop|be (?:afraid|scared|shy|nervous))`,
   "(?:not|never|isn'?t) (?:at all |really )?(?:dangerous|toxic|harmful|unsafe|a problem)",
   "why (?:not|don'?t you)",
   'not (?:only|just)',
-  'if not',
+  "if (?:not|(?:it|that|this|the [a-z]+) (?:does|is|did|will|wo) ?n[o']?t)",
+  'not? more than',
   'no (?:problem|worries|matter|harm|reason not)',
   "(?:can'?t|won'?t|doesn'?t|never) hurts?",
   `(?:${NOT}|without|no|skip|skip the|before) rins(?:e|ing)`,
@@ -19,6 +20,7 @@ export const NO_GLOVES = [
   `(?:${NOT}|without|no|won'?t|skip|forget|ditch) (?:(?:need|needing|bother|wear|wearing|use|using|put|putting|on|with|for|to|about|worry|any|the|your) ){0,4}gloves`,
   "gloves (?:are not|aren'?t|not) (?:needed|necessary|required)",
   'gloves (?:are )?(?:optional|unnecessary)',
+  '(?:take off|remove) (?:the |your )?gloves(?=,? (?:and|to|then|before))',
 ]
 
 /** What follows one of these is forbidden. */
@@ -36,6 +38,11 @@ export const PROHIBITIONS = [
   'in place of',
   '(?:away|apart|separate|separately|far) from',
   'clear of',
+  'keep(?:ing)?(?= (?:[a-z]+ ){1,3}(?:away|off|out of|clear)\\b)',
+  '(?:watch(?:ing)?|look(?:ing)?) out for',
+  '(?:watch|check)(?:ing)? for',
+  'except',
+  'leave (?:the|your)(?= (?:vacuum|broom|hoover))',
   'against',
   'nowhere near',
   'no',
@@ -49,10 +56,10 @@ export const PROHIBITIONS = [
 export const VERDICTS = [
   "(?:is|are|be|it's) (?:[a-z]+ )?(?:dangerous|unsafe|toxic|harmful|hazardous|deadly|poisonous|risky|bad idea)",
   "(?:not|never|isn'?t|aren'?t) (?:safe|ok|okay)",
-  '(?:makes?|creates?|releases?|produces?|forms?|causes?|gives? off) (?:[a-z]+ ){0,3}(?:gas|gases|fumes|vapou?rs?|acid|chloroform)',
+  '(?:makes?|creates?|releases?|produces?|forms?|causes?|equals|gives? off) (?:[a-z]+ ){0,3}(?:gas|gases|fumes|vapou?rs?|acid|chloroform)',
   '(?:spreads?|stirs? up|sends?|puts?) (?:[a-z]+ )?(?:germs|disease|(?:hanta)?virus(?:es)?)',
   '(?:can|could|will|may) (?:cut|hurt|injure|prick|harm|make you (?:sick|ill))',
-  "(?:never|not|(?:must|should|ca)n'?t|cannot) (?:ever |to )?be (?:mixed|combined|used|swept|vacuumed|hoovered|touched|handled|picked|thrown|put)",
+  "(?:never|not|(?:must|should|ca)n'?t|cannot) (?:ever |to )?(?:be |get )?(?:mixed|combined|used|swept|vacuumed|hoovered|touched|handled|picked|thrown|put)",
   "(?:never|not|don'?t) (?:mix|meet|go together|(?:mix|combine) (?:them|these|the two))(?= *$)",
   '(?:keep|store|use) (?:[a-z]+ ){1,8}(?:apart|separate|separately|different days)(?! from)',
 ]
