@@ -124,7 +124,7 @@ export const ANY_ROOM: readonly LibraryTask[] = [
     commonness: 2,
     repeatDays: 30,
     goodEnough: 'the ones you touch most are clean',
-    demands: [],
+    demands: ['standing'],
     alsoCalled: ['clean light switches', 'doorknobs', 'wipe doors', 'clean the front door'],
     steps: [
       step('Wipe the door handles', 2, 2, 'Wipe one handle', 'Pick up a cloth'),

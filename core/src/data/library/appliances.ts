@@ -55,7 +55,7 @@ export const APPLIANCES: readonly LibraryTask[] = [
         'Run some soapy water',
       ),
       step(
-        'Sponge inside the cold oven, avoiding the elements',
+        'Sponge inside the cold oven, avoiding the heating parts',
         12,
         3,
         'Sponge one cold corner',
@@ -321,34 +321,6 @@ export const APPLIANCES: readonly LibraryTask[] = [
         'Take out the filter',
         'Find the filter cover',
       ),
-    ],
-  },
-  {
-    id: 'rinse-the-humidifier',
-    title: 'Rinse the humidifier',
-    rooms: ['bedroom'],
-    topics: ['appliances'],
-    commonness: 1,
-    repeatDays: 3,
-    goodEnough: 'the old water is gone',
-    demands: ['wetHands', 'lifting'],
-    alsoCalled: ['clean humidifier', 'empty dehumidifier', 'clean the diffuser'],
-    steps: [
-      step(
-        'Empty the tank of the unplugged humidifier',
-        2,
-        1,
-        'Lift off the cool tank',
-        'Unplug the humidifier',
-      ),
-      step(
-        'Wash the humidifier tank as its manual says',
-        6,
-        2,
-        'Rinse the tank once',
-        'Set the tank by the sink',
-      ),
-      step('Lay the humidifier parts out to dry', 1, 1, 'Lay out one part', 'Spread out a towel'),
     ],
   },
 ]

@@ -58,7 +58,7 @@ export const CAR: readonly LibraryTask[] = [
         'Wipe the dashboard while parked',
         2,
         3,
-        'Wipe the parked car’s wheel',
+        "Wipe the parked car's wheel",
         'Take a cloth to the car',
       ),
       step(

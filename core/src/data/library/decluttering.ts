@@ -166,32 +166,6 @@ export const DECLUTTERING: readonly LibraryTask[] = [
     ],
   },
   {
-    id: 'sort-keepsakes',
-    title: 'Sort some keepsakes',
-    rooms: ['other'],
-    topics: ['decluttering'],
-    commonness: 1,
-    goodEnough: 'your favorites are somewhere safe',
-    demands: [],
-    alsoCalled: [
-      'memory box',
-      'sort printed photos',
-      'old cards and letters',
-      'sentimental things',
-    ],
-    steps: [
-      step('Choose a box for keepsakes', 1, 1, 'Spot a box with a lid', 'Think of one keepsake'),
-      step('Slip loose photos into an envelope', 4, 2, 'Slip in three photos', 'Find an envelope'),
-      step(
-        'Pick your favorite cards and letters to keep',
-        8,
-        2,
-        'Pick one favorite',
-        'Hold one card',
-      ),
-    ],
-  },
-  {
     id: 'unpack-a-suitcase',
     title: 'Unpack the suitcase',
     rooms: ['bedroom'],

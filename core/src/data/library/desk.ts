@@ -143,26 +143,4 @@ export const DESK: readonly LibraryTask[] = [
       step('Stack your notebooks together', 1, 3, 'Stack two notebooks', 'Close one notebook'),
     ],
   },
-  {
-    id: 'close-the-workday',
-    title: 'Pack up after work',
-    rooms: ['desk'],
-    topics: ['surfaces'],
-    commonness: 2,
-    repeatDays: 1,
-    goodEnough: 'tomorrow has a clear spot to start',
-    demands: [],
-    alsoCalled: ['reset desk', 'put work things away', 'end of day tidy'],
-    steps: [
-      step('Slide open work papers into a folder', 1, 4, 'Slide in one page', 'Open a folder'),
-      step(
-        'Put your headphones in their spot',
-        1,
-        2,
-        'Choose their spot',
-        'Pick up your headphones',
-      ),
-      step('Push desk gadgets to the back edge', 1, 3, 'Push back two gadgets', 'Move one gadget'),
-    ],
-  },
 ]

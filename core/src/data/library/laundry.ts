@@ -18,6 +18,7 @@ export const LAUNDRY: readonly LibraryTask[] = [
       'do the washing',
       'start laundry',
       'wash whites or darks',
+      'laundromat',
       'sort laundry',
     ],
     steps: [
@@ -210,34 +211,6 @@ export const LAUNDRY: readonly LibraryTask[] = [
         'Unload the wet bedding',
         'Put a basket by the washer',
       ),
-    ],
-  },
-  {
-    id: 'pack-for-the-laundromat',
-    title: 'Pack for the laundromat',
-    rooms: ['bedroom'],
-    topics: ['laundry'],
-    commonness: 1,
-    repeatDays: 7,
-    goodEnough: 'one bag is by the door',
-    demands: ['bending', 'lifting'],
-    alsoCalled: ['launderette', 'go to the laundromat', 'bag up laundry'],
-    steps: [
-      step(
-        'Put your laundry card or coins in a pocket',
-        1,
-        1,
-        'Find the card or coins',
-        'Pick up your wallet',
-      ),
-      step(
-        'Fill a laundry bag with what you wear most',
-        4,
-        5,
-        'Bag five things',
-        'Open the laundry bag',
-      ),
-      step('Set the detergent by the front door', 1, 1, 'Tighten the cap', 'Find the detergent'),
     ],
   },
   {

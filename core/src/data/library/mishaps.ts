@@ -188,32 +188,4 @@ export const MISHAPS: readonly LibraryTask[] = [
       step('Wipe the sticky tabletops', 3, 3, 'Wipe one ring', 'Wet a cloth'),
     ],
   },
-  {
-    id: 'track-down-a-smell',
-    title: 'Track down a smell',
-    rooms: ['kitchen'],
-    topics: ['mishaps'],
-    commonness: 1,
-    goodEnough: 'the likeliest cause is outside',
-    demands: ['standing', 'bending', 'smells'],
-    alsoCalled: ['bad odor', 'air out the house', 'get rid of fruit flies', 'rotten food'],
-    steps: [
-      step('Open two windows for a cross breeze', 1, 1, 'Open one window', 'Walk to a window'),
-      step(
-        'Bag any soft fruit, onions or potatoes',
-        3,
-        3,
-        'Bag one soft thing',
-        'Look in the fruit bowl',
-      ),
-      step(
-        'Put sour dishcloths in the wash',
-        2,
-        2,
-        'Take one cloth to the washer',
-        'Pick up one dishcloth',
-      ),
-      step('Take the smelliest trash outside', 3, 3, 'Tie the bag', 'Find your shoes'),
-    ],
-  },
 ]

@@ -41,7 +41,7 @@ export const TRASH: readonly LibraryTask[] = [
         'Bag the wrappers and takeout boxes',
         2,
         5,
-        'Bag the biggest one',
+        'Bag the biggest box',
         'Crumple one wrapper',
       ),
       step('Leave an open bag where trash collects', 1, 1, 'Get a spare bag', 'Choose the spot'),
