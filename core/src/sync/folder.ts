@@ -1,0 +1,91 @@
+/**
+ * What storage holds under one prefix. Records fill shelves in the order they arrive and stay
+ * there, so a save costs the same at any size, and a first pull writes each shelf about once.
+ */
+import type { KeyValueStore } from '../ports/storage'
+import { decode, encodeNamed, encodeShelf, type Entry, type Named } from './format'
+import { numbersUnder } from './keys'
+
+const SHELF_SIZE = 50
+
+export type Save = Entry | Named
+
+/** Saves with the same place go into the same stored value. */
+export function placeOf(save: Save): string | number {
+  return 'name' in save ? save.name : save.shelf
+}
+
+export class Folder {
+  /** Keys whose values cannot be read. They stay as they are, and their numbers are not reused. */
+  readonly setAside: string[] = []
+  /** By key number, as last read or written. */
+  readonly shelves = new Map<number, Entry[]>()
+  readonly named = new Map<string, { number: number; value: unknown }>()
+  private readonly texts = new Map<number, string>()
+  private nextNumber = 0
+  private lastShelf = { number: 0, size: SHELF_SIZE }
+
+  constructor(
+    private readonly storage: KeyValueStore,
+    readonly prefix: string,
+  ) {}
+
+  async read(keys: readonly string[]): Promise<this> {
+    const numbers = numbersUnder(keys, this.prefix)
+    if (numbers.length === 0) return this
+    const texts = new Map(await this.storage.multiGet(numbers.map((n) => this.prefix + n)))
+    for (const number of numbers) {
+      const text = texts.get(this.prefix + number)
+      const content = decode(text ?? '', number)
+      this.nextNumber = number + 1
+      if (!text || !content) {
+        this.setAside.push(this.prefix + number)
+        continue
+      }
+      this.texts.set(number, text)
+      if (Array.isArray(content)) {
+        this.shelves.set(number, content)
+        this.lastShelf = { number, size: content.length }
+      } else this.named.set(content.name, { number, value: content.value })
+    }
+    return this
+  }
+
+  /** Reserves room for a new record, and gives the shelf's number. */
+  reserve(): number {
+    if (this.lastShelf.size >= SHELF_SIZE) this.lastShelf = { number: this.nextNumber++, size: 0 }
+    this.lastShelf.size += 1
+    return this.lastShelf.number
+  }
+
+  /**
+   * Stores saves that share a place, in one write. If another tab has changed that value since it
+   * was read, writes nothing and gives false: the folder must then be read anew.
+   */
+  async write(saves: readonly Save[]): Promise<boolean> {
+    const { number, text } = this.merge(saves)
+    const [found] = await this.storage.multiGet([this.prefix + number])
+    if ((found?.[1] ?? undefined) !== this.texts.get(number)) return false
+    await this.storage.setItem(this.prefix + number, text)
+    this.texts.set(number, text)
+    return true
+  }
+
+  private merge(saves: readonly Save[]): { number: number; text: string } {
+    const last = saves.at(-1) as Save
+    if ('name' in last) {
+      const number = this.named.get(last.name)?.number ?? this.nextNumber++
+      this.named.set(last.name, { number, value: last.value })
+      return { number, text: encodeNamed(last) }
+    }
+    const shelf = this.shelves.get(last.shelf) ?? []
+    for (const entry of saves as readonly Entry[]) {
+      const at = shelf.findIndex(
+        ({ kind, data }) => kind === entry.kind && data.id === entry.data.id,
+      )
+      shelf[at < 0 ? shelf.length : at] = entry
+    }
+    this.shelves.set(last.shelf, shelf)
+    return { number: last.shelf, text: encodeShelf(shelf) }
+  }
+}

@@ -1,0 +1,5 @@
+export { startSync } from './loop'
+export { claimGuestData, eraseReplica, openReplica } from './owners'
+export { rowKey } from './rows'
+export { applyPush, pullPage, type StoredRow } from './server'
+export * from './types'

@@ -1,0 +1,86 @@
+/** One owner's records and named values: changed in memory at once, and in storage soon after. */
+import type { Row } from '../domain/records'
+import { Folder, type Save } from './folder'
+import type { Entry, EntryState } from './format'
+import { prefixOf } from './keys'
+import { RecordTable } from './recordTable'
+import { isSameJson } from './rows'
+import { SaveQueue } from './saveQueue'
+import type { Device } from './types'
+
+export class LocalStore {
+  table = new RecordTable()
+  values = new Map<string, unknown>()
+  folder: Folder
+  closed = false
+  readonly queue: SaveQueue
+
+  constructor(
+    private readonly device: Device,
+    private readonly owner: string,
+    private readonly onChange: () => void,
+  ) {
+    this.folder = new Folder(device.storage, prefixOf([], owner))
+    this.queue = new SaveQueue(device, { store: (saves) => this.store(saves), onSettled: onChange })
+  }
+
+  load(): Promise<void> {
+    return this.queue.inTurn(() => this.readStorage())
+  }
+
+  put(row: Row, state: EntryState): void {
+    if (this.closed) return
+    const previous = this.table.find(row)
+    const data = previous && isSameJson(previous.data, row.data) ? previous.data : row.data
+    const shelf = previous?.shelf ?? this.folder.reserve()
+    const entry = { kind: row.kind, data, stamp: row.stamp, tie: row.tie, state, shelf } as Entry
+    this.table.put(entry)
+    this.queue.add(entry)
+  }
+
+  /** For rows whose order does not matter: each shelf is then written once. */
+  putByShelf(rows: readonly Row[], state: EntryState): void {
+    rows
+      .map((row) => ({ row, shelf: this.table.find(row)?.shelf ?? Number.MAX_SAFE_INTEGER }))
+      .sort((a, b) => a.shelf - b.shelf)
+      .forEach(({ row }) => this.put(row, state))
+  }
+
+  setValue(name: string, value: unknown): void {
+    if (this.closed || isSameJson(this.values.get(name), value)) return
+    // A new map tells the replica that something changed. There are only a handful of values.
+    this.values = new Map(this.values).set(name, value)
+    this.queue.add({ name, value })
+  }
+
+  /** Forgets everything and takes no more. Resolves when the last write has ended. */
+  async close(): Promise<void> {
+    this.closed = true
+    this.queue.takeAll()
+    this.table = new RecordTable()
+    this.values = new Map()
+    await this.queue.flush()
+  }
+
+  private async store(saves: readonly Save[]): Promise<boolean> {
+    if (await this.folder.write(saves)) return true
+    await this.readStorage()
+    return false
+  }
+
+  /** Starts again from what is stored, then puts back on top whatever was still to be saved. */
+  private async readStorage(): Promise<void> {
+    const { storage } = this.device
+    const keys = await storage.getAllKeys()
+    const folder = await new Folder(storage, prefixOf(keys, this.owner)).read(keys)
+    if (this.closed) return
+    this.folder = folder
+    this.table = new RecordTable(folder.shelves.values())
+    this.values = new Map(Array.from(folder.named, ([name, { value }]) => [name, value]))
+    for (const save of this.queue.takeAll()) {
+      if ('name' in save) this.setValue(save.name, save.value)
+      else if (!this.table.hasNewer(save)) this.put(save, save.state)
+    }
+    this.onChange()
+  }
+}
