@@ -1,0 +1,16 @@
+/** Holds what a model wrote to the app's safety and tone rules. */
+import { findHazard, findUnkindWording, foldText } from '@sunpatch/core'
+import { UnusableAnswer } from './model'
+
+/**
+ * A user may call a room "Lazy corner", and a model may call it that too. A hazard gets no such
+ * pass: repeated as a step, it is the model's advice.
+ */
+export function checkWording(written: readonly string[], userNames: readonly string[]): void {
+  const excused = userNames.filter((name) => findUnkindWording(name)).map(foldText)
+  for (const text of written) {
+    if (findHazard(text)) throw new UnusableAnswer('The answer holds a hazard')
+    const modelWords = excused.reduce((rest, name) => rest.replaceAll(name, 'it'), foldText(text))
+    if (findUnkindWording(modelWords)) throw new UnusableAnswer('The answer is unkind')
+  }
+}
