@@ -5,7 +5,7 @@ import { seedSampleAccount } from '../sample/seedSampleAccount'
 import { startDevServer } from './lib/expo'
 import { appAddress, phoneNetwork, THIS_COMPUTER } from './lib/network'
 import { requireEmulatorTools, requireFreePorts } from './lib/prerequisites'
-import { beforeExit, runScript, untilInterrupted } from './lib/script'
+import { runScript, untilInterrupted } from './lib/script'
 import { chosenStack } from './lib/stack'
 import { startEmulators } from './lib/startEmulators'
 
@@ -29,6 +29,5 @@ runScript(async () => {
   console.log(`Sign up, or sign in to the sample account: ${email} / ${password}`)
   console.log('Ctrl-C stops everything and keeps your data.\n')
   for (const service of services) service.echo()
-  beforeExit(() => console.log('\nSaving your data and stopping.'))
   await untilInterrupted()
 })

@@ -23,6 +23,7 @@ export type Service = {
   waitFor: (pattern: RegExp) => Promise<string>
   /** Shows the output in the terminal from now until the script ends. */
   echo: () => void
+  stopped: Promise<unknown>
 }
 
 /** A program that one of the project's packages provides. */
@@ -77,6 +78,7 @@ export function startService(name: string, command: Command, logFile: string): S
   child.on('close', () => abortScript(new PlainError(`${name} stopped. See ${logFile}`)))
 
   return {
+    stopped: new Promise((resolve) => child.on('close', resolve)),
     waitFor: (pattern) =>
       new Promise((resolve) => output.on('line', (line) => pattern.test(line) && resolve(line))),
     echo: () => {

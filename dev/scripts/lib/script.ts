@@ -35,7 +35,10 @@ export function untilInterrupted(): Promise<never> {
 
 export function runScript(main: () => Promise<void>): void {
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
-    process.on(signal, () => void end(interruptedExitCode))
+    process.on(signal, () => {
+      if (!isEnding) console.log('\nStopping. This takes a few seconds.')
+      void end(interruptedExitCode)
+    })
   }
   // Writing to a closed terminal must not end the script before its children.
   for (const stream of [process.stdout, process.stderr]) stream.on('error', () => void end(1))

@@ -2,6 +2,7 @@
 import { copyFile, mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises'
 import { tmpdir } from 'node:os'
 import path from 'node:path'
+import { setTimeout as delay } from 'node:timers/promises'
 import { PROJECT_ID } from '../../ports'
 import { bundleFunctions } from './bundleFunctions'
 import { emulatorClientEnv, firebaseJsonFor } from './emulatorSettings'
@@ -10,6 +11,8 @@ import { requireEmulatorTools, requireFreePorts } from './prerequisites'
 import { startService, type Service } from './processes'
 import { beforeExit, PlainError } from './script'
 import { fromRoot, type Stack } from './stack'
+
+const LONGEST_START_MS = 120_000
 
 type Options = { keepData?: boolean; network?: Network }
 
@@ -39,6 +42,8 @@ async function isolateCli({ buildDir, ports }: Stack): Promise<Record<string, st
     NO_UPDATE_NOTIFIER: '1',
     npm_config_offline: 'true',
     FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: 'true',
+    // In seconds. The default of 10 can be too short while Metro has the processor.
+    FUNCTIONS_DISCOVERY_TIMEOUT: '60',
     VSCODE_WEBHOOK_PORT: String(ports.hub),
   }
 }
@@ -65,8 +70,12 @@ export async function startEmulators(
   const command = { program: 'firebase', args, cwd: stack.buildDir, env: await isolateCli(stack) }
   const emulators = startService('The Firebase emulators', command, logFile)
 
+  const ready = emulators.waitFor(/All emulators ready/)
+  // Interrupted while it starts, the CLI carries on and leaves Java running, so stopping waits.
+  beforeExit(() => Promise.race([ready, emulators.stopped, delay(LONGEST_START_MS)]))
+
   // The CLI reports "ready" even when it could not load the functions.
-  const outcome = await emulators.waitFor(/All emulators ready|Failed to load function/)
+  const outcome = await Promise.race([emulators.waitFor(/Failed to load function/), ready])
   if (outcome.includes('Failed')) throw new PlainError(`The functions did not load. See ${logFile}`)
   Object.assign(process.env, emulatorClientEnv(stack))
   return emulators
