@@ -1,0 +1,70 @@
+/** One user's store. Each sign-in makes a new one, so nothing carries over between accounts. */
+import { preferencesOf, type Day, type Home, type Preferences, type Replica } from '@sunpatch/core'
+import { createContext, use, useMemo } from 'react'
+import { createStore, useStore, type StoreApi } from 'zustand'
+import { answersSlice, type AnswersSlice } from './slices/answers'
+import { baseSlice, type BaseSlice } from './slices/base'
+import { plansSlice, type PlansSlice } from './slices/plans'
+import { roomsSlice, type RoomsSlice } from './slices/rooms'
+import { scansSlice, type ScansSlice } from './slices/scans'
+import { sessionsSlice, type SessionsSlice } from './slices/sessions'
+import { stepsSlice, type StepsSlice } from './slices/steps'
+import { tasksSlice, type TasksSlice } from './slices/tasks'
+import { ticksSlice, type TicksSlice } from './slices/ticks'
+import { timeSlice, type TimeSlice } from './slices/time'
+
+type Actions = Pick<BaseSlice, 'keep'> &
+  AnswersSlice &
+  PlansSlice &
+  RoomsSlice &
+  ScansSlice &
+  SessionsSlice &
+  StepsSlice &
+  TasksSlice &
+  TicksSlice &
+  TimeSlice
+
+export type HomeStore = StoreApi<BaseSlice & Actions>
+
+export function createHomeStore(replica: Replica): HomeStore {
+  const store = createStore<BaseSlice & Actions>((set, get) => ({
+    ...baseSlice(replica, set, get),
+    ...answersSlice(get),
+    ...plansSlice(get),
+    ...roomsSlice(get),
+    ...scansSlice(get),
+    ...sessionsSlice(get),
+    ...stepsSlice(get),
+    ...tasksSlice(get),
+    ...ticksSlice(get),
+    ...timeSlice(set, get),
+  }))
+  store.getState().catchUp()
+  return store
+}
+
+export const HomeStoreContext = createContext<HomeStore | null>(null)
+
+/** For reading the state inside a handler, without rendering again when it changes. */
+export function useHomeStore(): HomeStore {
+  const store = use(HomeStoreContext)
+  if (!store) throw new Error('No home is open')
+  return store
+}
+
+export function useHomeState<T>(select: (state: BaseSlice) => T): T {
+  return useStore(useHomeStore(), select)
+}
+
+export function useActions(): Actions {
+  return useHomeStore().getInitialState()
+}
+
+export function useHome(): { home: Home; today: Day } {
+  return { home: useHomeState((state) => state.home), today: useHomeState((state) => state.today) }
+}
+
+export function usePreferences(): Preferences {
+  const { home } = useHome()
+  return useMemo(() => preferencesOf(home), [home])
+}

@@ -1,0 +1,44 @@
+import {
+  freeSession,
+  runSession,
+  tickOffer,
+  undoTick,
+  untickStep,
+  type Offer,
+  type Run,
+  type Step,
+} from '@sunpatch/core'
+import { moment } from '../../adapters/clock'
+import { softTap } from '../../adapters/haptics'
+import type { GetBase } from './base'
+
+export interface TicksSlice {
+  /** Returns the tick's id, or nothing if the step was already done. */
+  tick(offer: Offer, run?: Run): string | undefined
+  untick(step: Step): void
+  undoTick(tickId: string): void
+}
+
+export function ticksSlice(get: GetBase): TicksSlice {
+  function deviceId(): string {
+    const { notes, keep } = get()
+    const id = notes.deviceId ?? moment().newId()
+    if (!notes.deviceId) keep('deviceId', id)
+    return id
+  }
+
+  return {
+    tick(offer, run) {
+      const { home, write } = get()
+      const now = moment()
+      const session = run ? runSession(home, run, now) : freeSession(home, deviceId(), now)
+      const ticked = tickOffer(home, offer, session, now)
+      if (!ticked) return undefined
+      write(ticked.changes)
+      softTap()
+      return ticked.tickId
+    },
+    untick: (step) => get().write(untickStep(get().home, step, moment())),
+    undoTick: (tickId) => get().write(undoTick(get().home, tickId, moment())),
+  }
+}

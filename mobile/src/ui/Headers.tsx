@@ -1,0 +1,94 @@
+/** The two headers: the coloured band of the main screens, and the plain bar of focused ones. */
+import { useIsFocused, useNavigation } from '@react-navigation/native'
+import { StatusBar, type StatusBarStyle } from 'expo-status-bar'
+import type { ReactElement, ReactNode } from 'react'
+import { View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { IconButton } from './IconButton'
+import { ChevronLeftIcon, XIcon } from './icons'
+import { Column, Row } from './Layout'
+import { Mark } from './Mark'
+import { paletteStyles, space, TOUCH_TARGET } from './theme'
+import { Words } from './Words'
+
+interface BandProps {
+  title: string
+  subtitle?: string
+  back?: boolean
+  end?: ReactNode
+}
+
+export function Band({ title, subtitle, back, end }: BandProps): ReactElement {
+  const styles = useStyles()
+  const { goBack } = useNavigation()
+  return (
+    <Row
+      gap="xs"
+      style={[
+        styles.band,
+        { paddingTop: useSafeAreaInsets().top + space.l },
+        back && styles.bandWithBack,
+      ]}
+    >
+      <FocusedStatusBar style="light" />
+      <View style={styles.mark}>
+        <Mark width={132} />
+      </View>
+      {back && <IconButton icon={ChevronLeftIcon} spoken="Back" tone="onBand" onPress={goBack} />}
+      <Column gap="none" fill>
+        <Words as="title" tone="onBand" role="heading" aria-level={1} numberOfLines={2} limited>
+          {title}
+        </Words>
+        {subtitle ? (
+          <Words as="note" tone="bandQuiet" numberOfLines={2} limited>
+            {subtitle}
+          </Words>
+        ) : null}
+      </Column>
+      {end}
+    </Row>
+  )
+}
+
+interface BarProps {
+  title: string
+  /** Close by default; null for nothing. */
+  start?: ReactNode
+  end?: ReactNode
+}
+
+export function Bar({ title, start, end }: BarProps): ReactElement {
+  const styles = useStyles()
+  const { goBack } = useNavigation()
+  return (
+    <Row gap="none" style={[styles.bar, { marginTop: useSafeAreaInsets().top }]}>
+      <FocusedStatusBar style="auto" />
+      <View style={styles.start}>
+        {start === undefined ? <IconButton icon={XIcon} spoken="Close" onPress={goBack} /> : start}
+      </View>
+      <Words as="strong" role="heading" aria-level={1} centered limited>
+        {title}
+      </Words>
+      <View style={styles.end}>{end}</View>
+    </Row>
+  )
+}
+
+function FocusedStatusBar({ style }: { style: StatusBarStyle }): ReactElement | null {
+  return useIsFocused() ? <StatusBar style={style} /> : null
+}
+
+const useStyles = paletteStyles((palette) => ({
+  band: {
+    overflow: 'hidden',
+    paddingLeft: space.l,
+    paddingRight: space.s,
+    paddingBottom: space.l,
+    backgroundColor: palette.band,
+  },
+  bandWithBack: { paddingLeft: space.xs },
+  mark: { position: 'absolute', right: -36, bottom: 0, opacity: 0.16 },
+  bar: { minHeight: 60, paddingHorizontal: space.s },
+  start: { flex: 1, minWidth: TOUCH_TARGET, alignItems: 'flex-start' },
+  end: { flex: 1, minWidth: TOUCH_TARGET, alignItems: 'flex-end' },
+}))

@@ -1,0 +1,28 @@
+/** A round button that shows only an icon. */
+import type { ReactElement } from 'react'
+import { StyleSheet } from 'react-native'
+import { Icon } from './Icon'
+import type { IconShape } from './icons'
+import type { Tone } from './palette'
+import { Tappable } from './Tappable'
+import { radius } from './theme'
+
+interface Props {
+  icon: IconShape
+  spoken: string
+  onPress(): void
+  tone?: Tone
+  disabled?: boolean
+}
+
+export function IconButton({ icon, spoken, tone = 'ink', ...press }: Props): ReactElement {
+  return (
+    <Tappable {...press} aria-label={spoken} style={styles.button}>
+      <Icon shape={icon} tone={tone} size={24} />
+    </Tappable>
+  )
+}
+
+const styles = StyleSheet.create({
+  button: { borderRadius: radius.pill, alignItems: 'center' },
+})

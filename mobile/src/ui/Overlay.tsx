@@ -1,0 +1,63 @@
+/** The layer that a sheet or dialog sits on. It holds the focus, and Back or Escape closes it. */
+import { useEffect, type ReactElement, type ReactNode } from 'react'
+import { Modal, Platform, StyleSheet, View } from 'react-native'
+import { Portal } from 'react-native-paper'
+import { create } from 'zustand'
+import { PhoneColumn } from './PhoneColumn'
+import { usePalette } from './theme'
+import { useAndroidBack } from './useAndroidBack'
+
+interface Props {
+  title: string
+  onDismiss(): void
+  children: ReactNode
+}
+
+const useOverlayCount = create(() => 0)
+
+export function Overlay({ title, onDismiss, children }: Props): ReactElement {
+  useAndroidBack(onDismiss)
+  useEffect(() => {
+    useOverlayCount.setState((count) => count + 1)
+    return () => useOverlayCount.setState((count) => count - 1)
+  }, [])
+
+  const layer = (
+    <View
+      accessibilityViewIsModal
+      onAccessibilityEscape={onDismiss}
+      style={[StyleSheet.absoluteFill, { backgroundColor: usePalette().scrim }]}
+    >
+      <View
+        style={StyleSheet.absoluteFill}
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={onDismiss}
+      />
+      <PhoneColumn>{children}</PhoneColumn>
+    </View>
+  )
+  // A browser's Modal traps the focus. A phone's is a second window, out of reach of gestures.
+  return Platform.OS === 'web' ? (
+    <Modal transparent aria-label={title} onRequestClose={onDismiss}>
+      {layer}
+    </Modal>
+  ) : (
+    <Portal>{layer}</Portal>
+  )
+}
+
+/** Hides the screens from TalkBack while an overlay covers them. */
+export function UnderOverlays({ children }: { children: ReactNode }): ReactElement {
+  const covered = useOverlayCount((count) => count > 0)
+  return (
+    <View
+      role="main"
+      importantForAccessibility={covered ? 'no-hide-descendants' : 'auto'}
+      style={styles.fill}
+    >
+      {children}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } })

@@ -1,0 +1,59 @@
+/** The base of everything that can be pressed: a ripple, a thumb-sized target and a role. */
+import type { ReactElement, ReactNode } from 'react'
+import {
+  Platform,
+  StyleSheet,
+  type AccessibilityProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native'
+import { TouchableRipple } from 'react-native-paper'
+import { TOUCH_TARGET } from './theme'
+
+interface Props extends AccessibilityProps {
+  onPress(): void
+  disabled?: boolean
+  style?: StyleProp<ViewStyle>
+  children: ReactNode
+}
+
+/** Browsers press only buttons with the space bar, and people expect it of checkboxes too. */
+function spaceBar(onPress: () => void): object {
+  return {
+    onKeyDown(event: KeyboardEvent) {
+      if (event.key !== ' ') return
+      event.preventDefault()
+      onPress()
+    },
+  }
+}
+
+export function Tappable({
+  role = 'button',
+  onPress,
+  disabled,
+  style,
+  ...rest
+}: Props): ReactElement {
+  return (
+    <TouchableRipple
+      {...rest}
+      {...(Platform.OS === 'web' && role !== 'button' && !disabled && spaceBar(onPress))}
+      borderless
+      role={role}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={[styles.target, disabled && styles.disabled, style]}
+    />
+  )
+}
+
+const styles = StyleSheet.create({
+  target: {
+    minHeight: TOUCH_TARGET,
+    minWidth: TOUCH_TARGET,
+    maxWidth: '100%',
+    justifyContent: 'center',
+  },
+  disabled: { opacity: 0.55 },
+})

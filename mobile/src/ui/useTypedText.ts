@@ -1,0 +1,26 @@
+/** The state of one field whose text is checked when it is submitted. */
+import { checkText } from '@sunpatch/core'
+import { useState } from 'react'
+
+export interface TypedText {
+  /** Spread these on a `Field`. */
+  field: { value: string; problem?: string; onChangeText(text: string): void }
+  changed: boolean
+  /** Hands over the tidied text, or shows why not and keeps what was typed. */
+  submit(accept: (text: string) => void): void
+}
+
+export function useTypedText(limit: number, initial = ''): TypedText {
+  const [{ value, problem }, setTyped] = useState<{ value: string; problem?: string }>({
+    value: initial,
+  })
+  return {
+    field: { value, problem, onChangeText: (text) => setTyped({ value: text }) },
+    changed: value.trim() !== initial,
+    submit(accept) {
+      const checked = checkText(value, limit)
+      if (checked.ok) accept(checked.text)
+      else setTyped({ value, problem: checked.problem })
+    },
+  }
+}
