@@ -360,7 +360,15 @@ export const BATHROOM: readonly LibraryTask[] = [
     commonness: 1,
     goodEnough: 'the water goes down a little faster',
     demands: ['bending', 'wetHands', 'smells'],
-    alsoCalled: ['unclog drain', 'unblock the sink', 'clean shower drain', 'plughole'],
+    alsoCalled: [
+      'unclog drain',
+      'unblock the sink',
+      'clean shower drain',
+      'plughole',
+      'hair in the drain',
+      'snake the drain',
+      'unclog the shower or tub',
+    ],
     steps: [
       step(
         'Wipe off the drain cover, wearing gloves',

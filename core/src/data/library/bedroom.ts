@@ -121,6 +121,8 @@ export const BEDROOM: readonly LibraryTask[] = [
       'bed linen',
       'change duvet cover',
       'strip the bed',
+      'change the linens',
+      'put sheets on the bed',
     ],
     steps: [
       step(
@@ -156,7 +158,7 @@ export const BEDROOM: readonly LibraryTask[] = [
     repeatDays: 7,
     goodEnough: 'the chair looks like a chair',
     demands: [],
-    alsoCalled: ['pile of clothes', 'chairdrobe', 'hang up clothes'],
+    alsoCalled: ['pile of clothes', 'chairdrobe', 'hang up clothes', 'put clothes on hangers'],
     steps: [
       step(
         'Pull the dirty clothes off the chair',

@@ -52,6 +52,7 @@ export const CAR: readonly LibraryTask[] = [
       'detail car interior',
       'clean car seats',
       'clean inside of car',
+      'car floor mats',
     ],
     steps: [
       step(

@@ -18,6 +18,8 @@ export const DECLUTTERING: readonly LibraryTask[] = [
       'sort through stuff',
       'get rid of clutter',
       'throw out junk',
+      'get rid of stuff',
+      'sort the clutter',
     ],
     steps: [
       step(
@@ -52,6 +54,7 @@ export const DECLUTTERING: readonly LibraryTask[] = [
       'goodwill donations',
       'give things away',
       'thrift store drop-off',
+      'take things to donate',
     ],
     steps: [
       step('Label a bag for donations', 1, 1, 'Find a sturdy bag', 'Find a marker'),
@@ -80,6 +83,8 @@ export const DECLUTTERING: readonly LibraryTask[] = [
       'go through old clothes',
       'declutter wardrobe',
       'purge clothing',
+      'bag up old clothes',
+      'get rid of clothes',
     ],
     steps: [
       step('Pull out three tops you never choose', 2, 2, 'Pull out one top', 'Look at your tops'),

@@ -40,7 +40,7 @@ export const ENTRY: readonly LibraryTask[] = [
     repeatDays: 3,
     goodEnough: 'there are no shoes to trip over',
     demands: ['bending'],
-    alsoCalled: ['put shoes away', 'organize shoe rack', 'tidy shoes'],
+    alsoCalled: ['put shoes away', 'organize shoe rack', 'tidy shoes', 'pick up the shoes'],
     steps: [
       step('Pair up the shoes by the door', 2, 4, 'Make one pair', 'Turn one shoe upright'),
       step(

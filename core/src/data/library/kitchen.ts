@@ -93,6 +93,9 @@ export const KITCHEN: readonly LibraryTask[] = [
       'wipe kitchen table',
       'tidy the dining room',
       'dinner table',
+      'wipe the table',
+      'wipe the chairs',
+      'wash placemats and tablecloths',
     ],
     steps: [
       step('Stack the plates on the table', 1, 4, 'Stack two plates', 'Put a fork on a plate'),
@@ -115,6 +118,8 @@ export const KITCHEN: readonly LibraryTask[] = [
       'fill dishwasher',
       'stack the dishwasher',
       'put the dishwasher on',
+      'put dishes in the dishwasher',
+      'load the dishes',
     ],
     steps: [
       step('Load cups into the dishwasher', 2, 4, 'Load two cups', 'Open the dishwasher'),
@@ -149,6 +154,8 @@ export const KITCHEN: readonly LibraryTask[] = [
       'put away dishes',
       'unstack the dishwasher',
       'empty the drying rack',
+      'dry the dishes',
+      'unload the dishes',
     ],
     steps: [
       step('Put away the clean plates', 2, 3, 'Put away two plates', 'Open the plate cabinet'),
@@ -445,7 +452,12 @@ export const KITCHEN: readonly LibraryTask[] = [
     repeatDays: 30,
     goodEnough: 'the handles are not sticky',
     demands: ['standing', 'reaching', 'wetHands'],
-    alsoCalled: ['wipe cupboard doors', 'organize kitchen cupboards', 'wipe down cabinets'],
+    alsoCalled: [
+      'wipe cupboard doors',
+      'organize kitchen cupboards',
+      'wipe down cabinets',
+      'organize cabinets',
+    ],
     steps: [
       step('Wipe the kitchen cabinet handles', 2, 2, 'Wipe one handle', 'Soap a damp cloth'),
       step('Wipe drips off the cabinet doors', 5, 3, 'Wipe one door', 'Wipe one drip'),

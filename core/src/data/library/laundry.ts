@@ -12,14 +12,14 @@ export const LAUNDRY: readonly LibraryTask[] = [
     goodEnough: 'one load is washing',
     demands: ['standing', 'bending', 'lifting'],
     alsoCalled: [
-      'do laundry',
       'wash clothes',
       'put a wash on',
-      'do the washing',
       'start laundry',
       'wash whites or darks',
       'laundromat',
       'sort laundry',
+      'run a load of wash',
+      'put clothes in the washer',
     ],
     steps: [
       step('Fill a basket with clothes to wash', 2, 5, 'Put in five things', 'Put in one shirt'),
@@ -49,6 +49,9 @@ export const LAUNDRY: readonly LibraryTask[] = [
       'move clothes to dryer',
       'tumble dry',
       'clothesline',
+      'put laundry in the dryer',
+      'bring in the washing',
+      'take clothes out of the dryer',
     ],
     steps: [
       step(
@@ -77,7 +80,7 @@ export const LAUNDRY: readonly LibraryTask[] = [
     repeatDays: 7,
     goodEnough: 'the heap has become a few stacks',
     demands: [],
-    alsoCalled: ['fold clothes', 'fold the washing', 'fold towels', 'match socks'],
+    alsoCalled: ['fold clothes', 'fold the washing', 'fold towels', 'match socks', 'folding'],
     steps: [
       step('Fold the clean towels', 2, 4, 'Fold one towel', 'Pull one towel from the pile'),
       step('Fold the clean pants', 3, 4, 'Fold one pair', 'Lay one pair flat'),

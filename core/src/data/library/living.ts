@@ -115,6 +115,7 @@ export const LIVING: readonly LibraryTask[] = [
       'hoover the settee',
       'clean armchair',
       'wash couch covers',
+      'wash the cushions',
     ],
     steps: [
       step(

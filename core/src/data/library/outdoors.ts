@@ -47,7 +47,16 @@ export const OUTDOORS: readonly LibraryTask[] = [
     repeatDays: 7,
     goodEnough: 'the part you see most is shorter',
     demands: ['standing', 'bending', 'lifting', 'noise'],
-    alsoCalled: ['cut the grass', 'mow the yard', 'mowing', 'edge the lawn', 'strim', 'weed whack'],
+    alsoCalled: [
+      'cut the grass',
+      'mow the yard',
+      'mowing',
+      'edge the lawn',
+      'strim',
+      'weed whack',
+      'weed eat',
+      'edging',
+    ],
     steps: [
       step('Clear stones and toys off the lawn', 2, 2, 'Move three things', 'Put on sturdy shoes'),
       step(
@@ -158,6 +167,8 @@ export const OUTDOORS: readonly LibraryTask[] = [
       'cut the hedge',
       'prune roses',
       'trim low tree branches',
+      'pruning',
+      'trim the trees',
     ],
     steps: [
       step('Check the hedge for nests', 2, 1, 'Check one end', 'Walk to the hedge'),
@@ -287,6 +298,9 @@ export const OUTDOORS: readonly LibraryTask[] = [
       'jet wash patio',
       'wash siding',
       'sweep sidewalk',
+      'wash the fence',
+      'pressure washing',
+      'clean the driveway',
     ],
     steps: [
       step('Sweep loose dirt off the front path', 2, 3, 'Sweep one slab', 'Get a stiff broom'),

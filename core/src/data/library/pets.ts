@@ -18,6 +18,8 @@ export const PETS: readonly LibraryTask[] = [
       'kitty litter',
       'cat box',
       'litterbox',
+      'empty the litter',
+      'take out the litter',
     ],
     steps: [
       step(
@@ -199,7 +201,16 @@ export const PETS: readonly LibraryTask[] = [
     repeatDays: 7,
     goodEnough: 'the bedding is dry',
     demands: ['bending', 'wetHands', 'smells'],
-    alsoCalled: ['hamster cage', 'rabbit hutch', 'bird cage', 'guinea pig cage', 'chicken coop'],
+    alsoCalled: [
+      'hamster cage',
+      'rabbit hutch',
+      'bird cage',
+      'guinea pig cage',
+      'chicken coop',
+      'clean out the guinea pigs',
+      'clean out the hamster',
+      'clean out the rabbit',
+    ],
     steps: [
       step(
         'Put fresh water in the cage',
@@ -223,6 +234,34 @@ export const PETS: readonly LibraryTask[] = [
         'Get the carrier',
       ),
       step('Spread fresh bedding in the dry cage', 2, 4, 'Add one handful', 'Open the bedding'),
+    ],
+  },
+  {
+    id: 'bathe-the-dog',
+    title: 'Bathe the dog',
+    rooms: ['bathroom'],
+    topics: ['pets'],
+    commonness: 1,
+    goodEnough: 'the dog is rinsed and no longer dripping',
+    demands: ['standing', 'bending', 'lifting', 'wetHands', 'smells'],
+    alsoCalled: ['wash the dog', 'give the dog a bath', 'dog bath'],
+    steps: [
+      step(
+        'Set towels and dog shampoo by the tub',
+        2,
+        1,
+        'Set out one towel',
+        'Find the dog shampoo',
+      ),
+      step(
+        'Lather the dog in lukewarm water, away from eyes and ears',
+        8,
+        3,
+        'Wash the paws',
+        'Run a little lukewarm water',
+      ),
+      step('Rinse the dog until the water runs clear', 5, 2, 'Rinse the paws', 'Fill a jug'),
+      step('Towel the dog dry', 5, 2, 'Dry the paws', 'Unfold a towel'),
     ],
   },
 ]

@@ -16,6 +16,7 @@ export const PLANTS: readonly LibraryTask[] = [
       'water flowers',
       'feed the plants',
       'water orchids and succulents',
+      'watering',
     ],
     steps: [
       step('Feel the soil in each plant pot', 1, 1, 'Feel one pot', 'Look at one plant'),

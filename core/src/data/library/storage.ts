@@ -239,6 +239,8 @@ export const STORAGE: readonly LibraryTask[] = [
       'holiday decorations',
       'Halloween decorations',
       'take down Christmas lights',
+      'pack up decorations',
+      'put away Christmas things',
     ],
     steps: [
       step(

@@ -11,7 +11,16 @@ export const TRASH: readonly LibraryTask[] = [
     repeatDays: 3,
     goodEnough: 'the fullest bag is outside',
     demands: ['standing', 'lifting', 'smells'],
-    alsoCalled: ['take out garbage', 'empty the bin', 'take the rubbish out', 'empty trash cans'],
+    alsoCalled: [
+      'take out garbage',
+      'empty the bin',
+      'take the rubbish out',
+      'empty trash cans',
+      'put the trash out',
+      'empty the trash',
+      'trash',
+      'change the trash bag',
+    ],
     steps: [
       step('Tie up the fullest trash bag', 1, 2, 'Gather the edges of the bag', 'Lift the lid'),
       step(
@@ -56,7 +65,12 @@ export const TRASH: readonly LibraryTask[] = [
     repeatDays: 7,
     goodEnough: 'the recycling fits in its bin',
     demands: ['standing', 'lifting', 'noise'],
-    alsoCalled: ['sort recycling', 'recyclables', 'recycle cans and bottles'],
+    alsoCalled: [
+      'sort recycling',
+      'recyclables',
+      'recycle cans and bottles',
+      'put the recycling out',
+    ],
     steps: [
       step('Gather the stray recycling', 2, 4, 'Gather three things', 'Pick up one can'),
       step(
