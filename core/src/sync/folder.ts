@@ -51,6 +51,11 @@ export class Folder {
     return this
   }
 
+  /** Whether a value that was stored has gone, as when a browser's site data is cleared. */
+  isMissingFrom(later: Folder): boolean {
+    return [...this.texts.keys()].some((number) => !later.texts.has(number))
+  }
+
   /** Reserves room for a new record, and gives the shelf's number. */
   reserve(): number {
     if (this.lastShelf.size >= SHELF_SIZE) this.lastShelf = { number: this.nextNumber++, size: 0 }

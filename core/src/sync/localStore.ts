@@ -74,12 +74,14 @@ export class LocalStore {
     const keys = await storage.getAllKeys()
     const folder = await new Folder(storage, prefixOf(keys, this.owner)).read(keys)
     if (this.closed) return
+    // A queued cursor would vouch for records that storage no longer holds.
+    const dropValues = this.folder.isMissingFrom(folder)
     this.folder = folder
     this.table = new RecordTable(folder.shelves.values())
     this.values = new Map(Array.from(folder.named, ([name, { value }]) => [name, value]))
     for (const save of this.queue.takeAll()) {
-      if ('name' in save) this.setValue(save.name, save.value)
-      else if (!this.table.hasNewer(save)) this.put(save, save.state)
+      if ('shelf' in save && !this.table.hasNewer(save)) this.put(save, save.state)
+      if ('name' in save && !dropValues) this.setValue(save.name, save.value)
     }
     this.onChange()
   }

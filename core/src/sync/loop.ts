@@ -2,7 +2,7 @@
 import type { CallServer } from '../ports/functions'
 import { pullNextPage, pushBatch, reconsider } from './exchange'
 import { DeviceReplica } from './replica'
-import { retryDelay, takeTurns } from './timing'
+import { retryDelay, shareNextTurn, takeTurns } from './timing'
 import type { Device, Replica, SyncLoop, SyncPhase } from './types'
 
 /** Counted from the first change, so that steady ticking cannot put a sync off for ever. */
@@ -21,11 +21,10 @@ export function startSync(
   onPhase: (phase: SyncPhase) => void,
 ): SyncLoop {
   const local = DeviceReplica.of(replica)
-  const inTurn = takeTurns()
+  const queueRound = shareNextTurn(takeTurns(), round)
   let phase: SyncPhase = 'idle'
   let failures = 0
   let stopped = false
-  let nextRound: Promise<void> | undefined
   let cancelTimer: (() => void) | undefined
 
   const isActive = (): boolean => !stopped && !local.store.closed
@@ -57,7 +56,6 @@ export function startSync(
   }
 
   async function round(shownAs?: SyncPhase): Promise<void> {
-    nextRound = undefined
     clearTimer()
     if (shownAs && isActive()) enter(shownAs)
     const outcome = await exchange()
@@ -70,11 +68,6 @@ export function startSync(
     }
     enter(outcome)
     syncSoon()
-  }
-
-  /** A round under way may have missed the latest changes, so callers share the one after it. */
-  function queueRound(shownAs?: SyncPhase): Promise<void> {
-    return (nextRound ??= inTurn(() => round(shownAs)))
   }
 
   reconsider(local)

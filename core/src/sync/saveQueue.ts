@@ -1,6 +1,6 @@
 /** One owner's saves, stored strictly in order: whatever a kill leaves is how things once stood. */
 import { placeOf, type Save } from './folder'
-import { retryDelay, takeTurns } from './timing'
+import { retryDelay, shareNextTurn, takeTurns } from './timing'
 import type { Device } from './types'
 
 interface Target {
@@ -13,7 +13,9 @@ interface Target {
 export class SaveQueue {
   /** Runs a job while no save is under way. */
   readonly inTurn = takeTurns()
-  private pending: Save[] = []
+  /** True once everything is stored; false if the device refuses, and then it is tried later. */
+  readonly flush = shareNextTurn(this.inTurn, () => this.storeAll())
+  private readonly pending: Save[] = []
   private failures = 0
   private cancelRetry?: () => void
 
@@ -27,7 +29,8 @@ export class SaveQueue {
   }
 
   add(save: Save): void {
-    if (this.pending.push(save) === 1) void this.flush()
+    this.pending.push(save)
+    void this.flush()
   }
 
   /** Empties the queue, and gives what was not stored. */
@@ -36,21 +39,18 @@ export class SaveQueue {
     return this.pending.splice(0)
   }
 
-  /** True once everything is stored; false if the device refuses, and then it is tried later. */
-  flush(): Promise<boolean> {
-    return this.inTurn(async () => {
-      this.cancelRetry?.()
-      try {
-        while (this.pending.length > 0) await this.storeNext()
-        this.failures = 0
-      } catch {
-        this.failures += 1
-        const delay = retryDelay(this.failures, this.device.random())
-        this.cancelRetry = this.device.after(delay, () => void this.flush())
-      }
-      this.target.onSettled()
-      return this.failures === 0
-    })
+  private async storeAll(): Promise<boolean> {
+    this.cancelRetry?.()
+    try {
+      while (this.pending.length > 0) await this.storeNext()
+      this.failures = 0
+    } catch {
+      this.failures += 1
+      const delay = retryDelay(this.failures, this.device.random())
+      this.cancelRetry = this.device.after(delay, () => void this.flush())
+    }
+    this.target.onSettled()
+    return this.failures === 0
   }
 
   /** Only neighbours share a write, or a later save would overtake an earlier one. */

@@ -19,3 +19,16 @@ export function takeTurns(): InTurn {
     return result
   }
 }
+
+/** A job under way may have missed the latest changes, so all who ask share the run after it. */
+export function shareNextTurn<Args extends unknown[], T>(
+  inTurn: InTurn,
+  job: (...args: Args) => Promise<T>,
+): (...args: Args) => Promise<T> {
+  let next: Promise<T> | undefined
+  return (...args) =>
+    (next ??= inTurn(() => {
+      next = undefined
+      return job(...args)
+    }))
+}
