@@ -34,11 +34,11 @@ const STEPS_PER_DAY = '2010030 0421005 0000100 3026120 1200740 0530214 2'
 const DEVICE_ID = '5a3b1e00-0000-4000-8000-ffff00000000'
 const MINUTE_MS = 60_000
 
-/** Finishes a task that is under way, else takes up the one that has waited longest. */
+/** Carries on with a task begun that day, else takes up the one that has waited longest. */
 function tickNextStep(home: Home, now: Moment): Change[] {
   const tasks = openTasks(home, now.date).map((progress) => ({
     step: progress.openSteps[0],
-    underWay: progress.openSteps.length < progress.steps.length,
+    underWay: progress.steps.some((step) => step.lastTick?.date === now.date),
     lastTouched: Math.max(...progress.steps.map((step) => step.lastTick?.at ?? 0)),
   }))
   const [next] = tasks.sort(
