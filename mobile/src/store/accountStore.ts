@@ -17,6 +17,8 @@ const storedAccount = deviceValue(
 export type Arrival = 'launch' | 'signUp' | 'signIn' | 'signedOut' | 'deleted'
 
 export interface OpenHome {
+  /** Counts up, so that each opening gets screens of its own. */
+  serial: number
   account: Account | null
   arrival: Arrival
   replica: Replica
@@ -24,7 +26,9 @@ export interface OpenHome {
 }
 
 interface AccountState {
-  phase: 'opening' | 'open' | 'unreadable' | 'otherTab'
+  phase: 'opening' | 'open' | 'unreadable'
+  /** Another browser tab has taken over the storage. */
+  displaced: boolean
   opened?: OpenHome
   launch(): Promise<void>
   enter(account: Account, arrival: 'signUp' | 'signIn'): Promise<void>
@@ -41,14 +45,17 @@ export function createAccountStore(loadBackend: LoadBackend, nudger?: Nudger): A
       const guest = current?.owner === GUEST ? current : await openReplica(device, GUEST)
       const replica = account ? await openReplica(device, account.id) : guest
       if (account) await claimGuestData(device, guest, replica)
-      set({ phase: 'open', opened: { account, arrival, replica, store: createHomeStore(replica) } })
+      const serial = (get().opened?.serial ?? 0) + 1
+      const store = createHomeStore(replica)
+      set({ phase: 'open', opened: { serial, account, arrival, replica, store } })
     }
 
     return {
       phase: 'opening',
+      displaced: false,
       async launch() {
         try {
-          claimTab(() => set({ phase: 'otherTab' }))
+          claimTab(() => set({ displaced: true }))
           const account = await storedAccount.read()
           await open(account ?? null, account === null ? 'signedOut' : 'launch')
         } catch {

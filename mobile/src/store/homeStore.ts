@@ -1,4 +1,5 @@
 /** One user's store. Each sign-in makes a new one, so nothing carries over between accounts. */
+import { useIsFocused } from '@react-navigation/native'
 import { preferencesOf, type Day, type Home, type Preferences, type Replica } from '@sunpatch/core'
 import { createContext, use, useMemo } from 'react'
 import { createStore, useStore, type StoreApi } from 'zustand'
@@ -12,6 +13,7 @@ import { stepsSlice, type StepsSlice } from './slices/steps'
 import { tasksSlice, type TasksSlice } from './slices/tasks'
 import { ticksSlice, type TicksSlice } from './slices/ticks'
 import { timeSlice, type TimeSlice } from './slices/time'
+import { todaySlice, type TodaySlice } from './slices/today'
 
 type Actions = Pick<BaseSlice, 'keep'> &
   AnswersSlice &
@@ -22,7 +24,8 @@ type Actions = Pick<BaseSlice, 'keep'> &
   StepsSlice &
   TasksSlice &
   TicksSlice &
-  TimeSlice
+  TimeSlice &
+  TodaySlice
 
 export type HomeStore = StoreApi<BaseSlice & Actions>
 
@@ -38,6 +41,7 @@ export function createHomeStore(replica: Replica): HomeStore {
     ...tasksSlice(get),
     ...ticksSlice(get),
     ...timeSlice(set, get),
+    ...todaySlice(set, get),
   }))
   store.getState().catchUp()
   return store
@@ -62,6 +66,13 @@ export function useActions(): Actions {
 
 export function useHome(): { home: Home; today: Day } {
   return { home: useHomeState((state) => state.home), today: useHomeState((state) => state.today) }
+}
+
+/** For screens that stay mounted under others: they skip every change until they show again. */
+export function useHomeInView(): { home: Home; today: Day } {
+  const inView = useIsFocused()
+  useHomeState((state) => inView && state.home)
+  return { home: useHomeStore().getState().home, today: useHomeState((state) => state.today) }
 }
 
 export function usePreferences(): Preferences {

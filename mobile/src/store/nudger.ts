@@ -23,7 +23,7 @@ const storedLog = deviceValue('sunpatch-nudges-v1', logSchema)
 
 export interface NudgeOutlook {
   permission: PermissionState
-  next: Nudge | null
+  planned: Nudge[]
 }
 
 export interface Nudger {
@@ -69,7 +69,7 @@ export function createNudger(createReminders: (plan: NudgePlanner) => Reminders)
       await inTurn(() =>
         enabled ? reminders.schedule(times, { start: quietStart, end: quietEnd }) : cancel(),
       )
-      return { permission: await reminders.permissionState(), next: log?.planned[0] ?? null }
+      return { permission: await reminders.permissionState(), planned: log?.planned ?? [] }
     },
   }
 }

@@ -1,9 +1,9 @@
 /** What the entry handed to the app, and whose home is open, as features see them. */
 import type { Billing, CallServer } from '@sunpatch/core'
 import { createContext, use } from 'react'
-import type { Account, LoadBackend } from '../adapters/backend'
+import type { LoadBackend } from '../adapters/backend'
 import type { Camera } from '../adapters/camera'
-import type { AccountStore } from './accountStore'
+import type { AccountStore, OpenHome } from './accountStore'
 import type { Nudger } from './nudger'
 
 export interface AppServices {
@@ -15,11 +15,11 @@ export interface AppServices {
   accounts: AccountStore
 }
 
-export const ServicesContext = createContext<(AppServices & { account: Account | null }) | null>(
-  null,
-)
+type HomeServices = AppServices & Pick<OpenHome, 'account' | 'arrival'>
 
-export function useServices(): AppServices & { account: Account | null } {
+export const ServicesContext = createContext<HomeServices | null>(null)
+
+export function useServices(): HomeServices {
   const services = use(ServicesContext)
   if (!services) throw new Error('No services were handed in')
   return services

@@ -1,17 +1,20 @@
 /** Has a screen reader say its content when that changes. */
-import { useEffect, type ReactElement, type ReactNode } from 'react'
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react'
 import { AccessibilityInfo, Platform, View } from 'react-native'
 
 interface Props {
   text: string
-  /** For content that appears, where a browser's live region would stay silent. */
+  /** Also when it first appears. */
   onArrival?: boolean
   children: ReactNode
 }
 
 export function Announced({ text, onArrival, children }: Props): ReactElement {
+  const said = useRef(onArrival ? null : text)
   useEffect(() => {
-    if (Platform.OS !== 'web') AccessibilityInfo.announceForAccessibility(text)
+    if (Platform.OS !== 'web' && said.current !== text)
+      AccessibilityInfo.announceForAccessibility(text)
+    said.current = text
   }, [text])
   if (Platform.OS !== 'web') return <View>{children}</View>
   return onArrival ? (

@@ -11,18 +11,23 @@ import { Tappable } from './Tappable'
 import { radius, space, usePalette } from './theme'
 import { Words } from './Words'
 
-export interface ButtonProps {
+interface Props {
   label: string
   onPress(): void
-  /** A screen has one `filled` button. A `chip` is small and outlined. */
+  /** A screen has one `filled` button. `quiet` is a small link, and `chip` is small and outlined. */
   look?: keyof typeof LOOKS
   icon?: IconShape
   /** A short mark after the label, such as "Premium". */
   tag?: string
   /** For screen readers, where the label alone does not say what it acts on. */
   spoken?: string
+  hint?: string
   busy?: boolean
   disabled?: boolean
+  /** Shares the width of its row. */
+  grow?: boolean
+  /** In a header, where text grows less. */
+  limited?: boolean
   style?: StyleProp<ViewStyle>
 }
 
@@ -32,6 +37,7 @@ const LOOKS = {
   sunny: { ground: 'sunTint', tone: 'ink' },
   caution: { ground: 'sunTint', tone: 'sunLine' },
   link: { ground: undefined, tone: 'action' },
+  quiet: { ground: undefined, tone: 'action' },
   chip: { ground: undefined, tone: 'action' },
 } satisfies Record<string, { ground?: Tone; tone: Tone }>
 
@@ -42,23 +48,29 @@ export function Button({
   icon,
   tag,
   spoken,
+  hint,
   busy,
   disabled,
+  grow,
+  limited,
   style,
-}: ButtonProps): ReactElement {
+}: Props): ReactElement {
   const palette = usePalette()
   const { ground, tone } = LOOKS[look]
   const chip = look === 'chip'
+  const small = chip || look === 'quiet'
   return (
     <Tappable
       onPress={onPress}
       disabled={disabled || busy}
       aria-label={spoken}
+      accessibilityHint={hint}
       aria-busy={busy}
       style={[
         styles.button,
         ground && [styles.large, { backgroundColor: palette[ground] }],
         chip && [styles.chip, { borderColor: palette.outline }],
+        grow && styles.grow,
         style,
       ]}
     >
@@ -66,9 +78,9 @@ export function Button({
         {busy ? (
           <ActivityIndicator aria-hidden size={18} color={palette[tone]} />
         ) : (
-          icon && <Icon shape={icon} tone={tone} size={chip ? 16 : 20} />
+          icon && <Icon shape={icon} tone={tone} size={small ? 16 : 20} />
         )}
-        <Words as={chip ? 'strongNote' : 'strong'} tone={tone} centered={!chip}>
+        <Words as={small ? 'strongNote' : 'strong'} tone={tone} centered={!chip} limited={limited}>
           {label}
         </Words>
         {tag ? <Pill label={tag} sunny /> : null}
@@ -78,7 +90,8 @@ export function Button({
 }
 
 const styles = StyleSheet.create({
-  button: { borderRadius: radius.pill, paddingHorizontal: space.l, paddingVertical: space.s },
-  large: { minHeight: 56 },
-  chip: { borderWidth: 1, paddingHorizontal: space.m },
+  button: { borderRadius: radius.pill, paddingHorizontal: space.m, paddingVertical: space.s },
+  large: { minHeight: 56, paddingHorizontal: space.l },
+  chip: { borderWidth: 1 },
+  grow: { flexGrow: 1 },
 })

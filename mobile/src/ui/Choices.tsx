@@ -1,5 +1,6 @@
 /** A labelled group of chips, of which one is chosen. */
 import type { ReactElement } from 'react'
+import type { ViewStyle } from 'react-native'
 import { Section } from './Card'
 import { Icon } from './Icon'
 import { CheckIcon } from './icons'
@@ -12,11 +13,16 @@ interface Props<T> {
   label: string
   options: readonly { value: T; label: string }[]
   chosen: T
+  /** Lines the chips up as a grid. */
+  perRow?: number
   onChoose(value: T): void
 }
 
-export function Choices<T>({ label, options, chosen, onChoose }: Props<T>): ReactElement {
+export function Choices<T>({ label, options, chosen, perRow, onChoose }: Props<T>): ReactElement {
   const styles = useStyles()
+  const cell: ViewStyle | undefined = perRow
+    ? { flexGrow: 1, minWidth: `${85 / perRow}%` }
+    : undefined
   return (
     <Section label={label}>
       <Row wrap role="radiogroup" aria-label={label}>
@@ -28,7 +34,7 @@ export function Choices<T>({ label, options, chosen, onChoose }: Props<T>): Reac
               role="radio"
               aria-checked={checked}
               onPress={() => onChoose(option.value)}
-              style={[styles.chip, checked && styles.chosen]}
+              style={[styles.chip, cell, checked && styles.chosen]}
             >
               <Row gap="xs" centered>
                 {checked && <Icon shape={CheckIcon} size={14} />}

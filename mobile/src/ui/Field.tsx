@@ -1,39 +1,54 @@
 /** A text field with its label above it and its problem below. */
-import { createContext, use, type ReactElement, type Ref } from 'react'
+import { createContext, use, type ReactElement, type ReactNode, type Ref } from 'react'
 import type { TextInput as NativeInput } from 'react-native'
 import { TextInput, type TextInputProps } from 'react-native-paper'
 import { Announced } from './Announced'
-import { Column } from './Layout'
+import { Column, Row } from './Layout'
 import { font, paletteStyles, radius, textSize } from './theme'
 import { Words } from './Words'
 
 interface Props extends Omit<TextInputProps, 'label' | 'error' | 'ref'> {
   label: string
   problem?: string
+  /** A control beside the input. */
+  end?: ReactNode
+  besideLabel?: ReactNode
+  /** For a sentence, which is easier to check when all of it shows. Return still submits. */
+  wraps?: boolean
   ref?: Ref<NativeInput>
 }
 
 /** A sheet supplies its own input, through which it follows the keyboard. */
 export const InputContext = createContext<Pick<TextInputProps, 'render'>>({})
 
-export function Field({ label, problem, ...input }: Props): ReactElement {
+// Phones read `submitBehavior`, and browsers `blurOnSubmit`.
+const WRAPPING = { multiline: true, submitBehavior: 'blurAndSubmit', blurOnSubmit: true } as const
+
+export function Field({ label, problem, end, besideLabel, wraps, ...input }: Props): ReactElement {
   const styles = useStyles()
   return (
     <Column gap="xs">
-      <Words as="strongNote" tone="quiet" aria-hidden>
-        {label}
-      </Words>
-      <TextInput
-        {...input}
-        {...use(InputContext)}
-        mode="outlined"
-        aria-label={label}
-        aria-invalid={problem !== undefined}
-        error={problem !== undefined}
-        style={styles.input}
-        contentStyle={styles.text}
-        outlineStyle={styles.outline}
-      />
+      <Row wrap gap="xs">
+        <Words as="strongNote" tone="quiet" aria-hidden style={styles.label}>
+          {label}
+        </Words>
+        {besideLabel}
+      </Row>
+      <Row gap="xs">
+        <TextInput
+          {...input}
+          {...(wraps && WRAPPING)}
+          {...use(InputContext)}
+          mode="outlined"
+          aria-label={label}
+          aria-invalid={problem !== undefined}
+          error={problem !== undefined}
+          style={styles.input}
+          contentStyle={styles.text}
+          outlineStyle={styles.outline}
+        />
+        {end}
+      </Row>
       {problem ? (
         <Announced text={problem} onArrival>
           <Words as="strongNote" tone="sunLine">
@@ -46,7 +61,8 @@ export function Field({ label, problem, ...input }: Props): ReactElement {
 }
 
 const useStyles = paletteStyles((palette) => ({
-  input: { backgroundColor: palette.card },
-  text: { fontFamily: font.medium, fontSize: textSize(17) },
+  label: { flexGrow: 1 },
+  input: { flex: 1, backgroundColor: palette.card },
+  text: { fontFamily: font.medium, fontSize: textSize(17), fieldSizing: 'content' },
   outline: { borderRadius: radius.card },
 }))

@@ -5,9 +5,10 @@ import type { ReactElement, ReactNode } from 'react'
 import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { IconButton } from './IconButton'
-import { ChevronLeftIcon, XIcon } from './icons'
+import { ChevronLeftIcon, SettingsIcon, XIcon } from './icons'
 import { Column, Row } from './Layout'
 import { Mark } from './Mark'
+import { useGo } from './routes'
 import { paletteStyles, space, TOUCH_TARGET } from './theme'
 import { Words } from './Words'
 
@@ -50,6 +51,18 @@ export function Band({ title, subtitle, back, end }: BandProps): ReactElement {
   )
 }
 
+export function SettingsButton(): ReactElement {
+  const go = useGo()
+  return (
+    <IconButton
+      icon={SettingsIcon}
+      tone="onBand"
+      spoken="Settings"
+      onPress={() => go.navigate('Settings')}
+    />
+  )
+}
+
 interface BarProps {
   title: string
   /** Close by default; null for nothing. */
@@ -72,6 +85,13 @@ export function Bar({ title, start, end }: BarProps): ReactElement {
       <View style={styles.end}>{end}</View>
     </Row>
   )
+}
+
+/** With a way back only when there is a screen to go back to. */
+export function BackBar({ title, end }: Omit<BarProps, 'start'>): ReactElement {
+  const { goBack, canGoBack } = useNavigation()
+  const back = canGoBack() && <IconButton icon={ChevronLeftIcon} spoken="Back" onPress={goBack} />
+  return <Bar title={title} start={back} end={end} />
 }
 
 function FocusedStatusBar({ style }: { style: StatusBarStyle }): ReactElement | null {

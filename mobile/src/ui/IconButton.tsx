@@ -12,13 +12,20 @@ interface Props {
   spoken: string
   onPress(): void
   tone?: Tone
+  size?: number
   disabled?: boolean
 }
 
-export function IconButton({ icon, spoken, tone = 'ink', ...press }: Props): ReactElement {
+export function IconButton({
+  icon,
+  spoken,
+  tone = 'ink',
+  size = 24,
+  ...press
+}: Props): ReactElement {
   return (
     <Tappable {...press} aria-label={spoken} style={styles.button}>
-      <Icon shape={icon} tone={tone} size={24} />
+      <Icon shape={icon} tone={tone} size={size} />
     </Tappable>
   )
 }

@@ -1,14 +1,14 @@
 /** A row in a card: an icon, a title, a quieter line, and something at its end. */
 import type { ReactElement, ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, View, type AccessibilityProps } from 'react-native'
 import { Icon } from './Icon'
-import type { IconShape } from './icons'
+import { ChevronRightIcon, type IconShape } from './icons'
 import { Column, Row } from './Layout'
 import { Tappable } from './Tappable'
 import { space } from './theme'
 import { Words } from './Words'
 
-interface Props {
+interface Props extends Pick<AccessibilityProps, 'role' | 'aria-checked'> {
   title: string
   detail?: string
   icon?: IconShape
@@ -17,6 +17,8 @@ interface Props {
   end?: ReactNode
   /** A control of its own, beside the row's target. */
   beside?: ReactNode
+  /** It leads to another screen or a sheet. */
+  opens?: boolean
   onPress?: () => void
   disabled?: boolean
 }
@@ -28,8 +30,9 @@ export function ListRow({
   caution,
   end,
   beside,
+  opens,
   onPress,
-  disabled,
+  ...target
 }: Props): ReactElement {
   const content = (
     <Row gap="m" style={styles.content}>
@@ -43,12 +46,13 @@ export function ListRow({
         </Column>
         {end}
       </Row>
+      {opens && <Icon shape={ChevronRightIcon} tone="outline" />}
     </Row>
   )
   return (
     <Row gap="none">
       {onPress ? (
-        <Tappable onPress={onPress} disabled={disabled} style={styles.main}>
+        <Tappable {...target} onPress={onPress} style={styles.main}>
           {content}
         </Tappable>
       ) : (
@@ -62,6 +66,6 @@ export function ListRow({
 const styles = StyleSheet.create({
   main: { flex: 1, outlineOffset: -2 },
   content: { minHeight: 56, paddingHorizontal: space.l, paddingVertical: space.m },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: '60%' },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: '55%' },
   beside: { paddingRight: space.s },
 })

@@ -33,7 +33,8 @@ interface Props {
 }
 
 const TALL = ['100%']
-const SLIDE = { duration: 220 }
+export const SLIDE_MS = 220
+const SLIDE = { duration: SLIDE_MS }
 
 // BottomSheetTextInput throws in a browser, which has no keyboard to follow.
 const SHEET_INPUT: ContextType<typeof InputContext> =

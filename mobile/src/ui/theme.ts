@@ -1,5 +1,5 @@
 /** Type, spacing and shape, and Paper themed with them. */
-import { Platform, StyleSheet } from 'react-native'
+import { Platform, StyleSheet, useWindowDimensions } from 'react-native'
 import {
   configureFonts,
   MD3DarkTheme,
@@ -25,6 +25,12 @@ export function textSize(points: number, mostScale?: number): number {
   if (Platform.OS !== 'web') return points
   const rem = `${points / 16}rem`
   return (mostScale ? `min(${rem}, ${points * mostScale}px)` : rem) as unknown as number
+}
+
+/** A width that grows with the user's text size. */
+export function useTextWidth(points: number): number {
+  const { fontScale } = useWindowDimensions()
+  return Platform.OS === 'web' ? textSize(points) : points * fontScale
 }
 
 export function paperTheme(dark: boolean, stillMotion: boolean): MD3Theme {

@@ -3,8 +3,9 @@ import { checkText } from '@sunpatch/core'
 import { useState } from 'react'
 
 export interface TypedText {
-  /** Spread these on a `Field`. */
-  field: { value: string; problem?: string; onChangeText(text: string): void }
+  /** Spread these on a `Field`. It holds its own text: a value sent through a portal drops letters. */
+  field: { defaultValue: string; problem?: string; onChangeText(text: string): void }
+  text: string
   changed: boolean
   /** Hands over the tidied text, or shows why not and keeps what was typed. */
   submit(accept: (text: string) => void): void
@@ -15,7 +16,8 @@ export function useTypedText(limit: number, initial = ''): TypedText {
     value: initial,
   })
   return {
-    field: { value, problem, onChangeText: (text) => setTyped({ value: text }) },
+    field: { defaultValue: initial, problem, onChangeText: (text) => setTyped({ value: text }) },
+    text: value,
     changed: value.trim() !== initial,
     submit(accept) {
       const checked = checkText(value, limit)

@@ -1,8 +1,16 @@
 /** Counts, dates and times as the app says them. */
-import { daysBetween, type Day } from '@sunpatch/core'
+import { daysBetween, type Day, type Offer } from '@sunpatch/core'
 
 export function counted(count: number, noun: string): string {
   return `${count} ${noun}${count === 1 ? '' : 's'}`
+}
+
+export function openTaskCount(count: number): string {
+  return count > 0 ? counted(count, 'open task') : 'No open tasks'
+}
+
+export function minuteChoices(lengths: readonly number[]): { value: number; label: string }[] {
+  return lengths.map((value) => ({ value, label: `${value} min` }))
 }
 
 /** "Kitchen · 3 min" */
@@ -14,6 +22,11 @@ export function whereAndHowLong({
   minutes: number
 }): string {
   return roomName ? `${roomName} · ${minutes} min` : `${minutes} min`
+}
+
+/** Nothing for a step without a task, or one that only bears its task's title. */
+export function partOf({ text, taskTitle }: Offer): string | undefined {
+  return taskTitle && taskTitle !== text ? `Part of “${taskTitle}”` : undefined
 }
 
 /** Making a formatter is slow, so each is made once, when it is first used. */

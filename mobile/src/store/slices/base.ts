@@ -11,11 +11,17 @@ import {
 } from '@sunpatch/core'
 import { moment } from '../../adapters/clock'
 import { readNotes, type Notes } from '../notes'
+import type { NudgeOutlook } from '../nudger'
 
 export interface BaseSlice {
   home: Home
   status: ReplicaStatus
   syncPhase: SyncPhase
+  /** Absent without an account. */
+  syncNow?: () => void
+  /** Auth no longer knows this user here. Their records stay, and sync waits for a sign-in. */
+  signInLapsed: boolean
+  nudges?: NudgeOutlook
   notes: Notes
   today: Day
   premium: boolean
@@ -36,6 +42,7 @@ export function baseSlice(replica: Replica, set: SetBase, get: GetBase): BaseSli
     home: replica.home(),
     status: replica.status(),
     syncPhase: 'idle',
+    signInLapsed: false,
     notes,
     today: now.date,
     premium: hasPremium(notes.premium, now.at),

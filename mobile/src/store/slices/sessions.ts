@@ -5,13 +5,14 @@ import type { GetBase } from './base'
 export interface SessionsSlice {
   /** Makes this the run in progress and records its Session. Any other run ends. */
   keepRun(run: Run): void
-  endRun(): void
+  /** Does nothing unless that run is the one in progress. */
+  endRun(runId: string): void
 }
 
 export function sessionsSlice(get: GetBase): SessionsSlice {
-  function endRun(): void {
+  function endRun(runId: string): void {
     const { home, notes, write, keep } = get()
-    if (!notes.run) return
+    if (notes.run?.id !== runId) return
     write([{ kind: 'session', data: endedSession(home, notes.run, moment()) }])
     keep('run', undefined)
   }
@@ -21,7 +22,7 @@ export function sessionsSlice(get: GetBase): SessionsSlice {
     keepRun(run) {
       const { home, notes, write, keep } = get()
       const now = moment()
-      if (notes.run?.id !== run.id) endRun()
+      if (notes.run && notes.run.id !== run.id) endRun(notes.run.id)
       write([{ kind: 'session', data: runSession(home, run, now) }])
       keep('run', { ...run, touchedAt: now.at })
     },

@@ -4,6 +4,7 @@ import {
   tickOffer,
   undoTick,
   untickStep,
+  type Change,
   type Offer,
   type Run,
   type Step,
@@ -16,7 +17,8 @@ export interface TicksSlice {
   /** Returns the tick's id, or nothing if the step was already done. */
   tick(offer: Offer, run?: Run): string | undefined
   untick(step: Step): void
-  undoTick(tickId: string): void
+  /** Returns the way to put the tick back. */
+  undoTick(tickId: string): () => void
 }
 
 export function ticksSlice(get: GetBase): TicksSlice {
@@ -39,6 +41,14 @@ export function ticksSlice(get: GetBase): TicksSlice {
       return ticked.tickId
     },
     untick: (step) => get().write(untickStep(get().home, step, moment())),
-    undoTick: (tickId) => get().write(undoTick(get().home, tickId, moment())),
+    undoTick(tickId) {
+      const { home, write } = get()
+      const changes = undoTick(home, tickId, moment())
+      const before = changes.map(
+        ({ kind, data }) => ({ kind, data: home.get(kind, data.id) }) as Change,
+      )
+      write(changes)
+      return () => write(before)
+    },
   }
 }

@@ -18,7 +18,7 @@ export function timeSlice(set: SetBase, get: () => BaseSlice & SessionsSlice): T
     if (date !== today) set({ today: date, pinned: undefined })
     if (notes.visits?.latest !== date)
       keep('visits', { latest: date, previous: notes.visits?.latest })
-    if (notes.run && isForgotten(notes.run, at)) endRun()
+    if (notes.run && isForgotten(notes.run, at)) endRun(notes.run.id)
     if (notes.premium && Math.abs(at - notes.premium.seenAt) > STORE_AGE_EVERY_MS) {
       keep('premium', agePremium(notes.premium, at))
     }

@@ -1,0 +1,60 @@
+/** Days shown up in each of the last six weeks. */
+import { shiftDay, weekOf, type Day, type Home } from '@sunpatch/core'
+import type { ReactElement } from 'react'
+import { View } from 'react-native'
+import { Card } from '../../ui/Card'
+import { Column, Row } from '../../ui/Layout'
+import { paletteStyles, space } from '../../ui/theme'
+import { counted, shortDate } from '../../ui/wording'
+import { Words } from '../../ui/Words'
+
+const WEEKS_BACK = [5, 4, 3, 2, 1, 0]
+const DAY_HEIGHT = 13
+
+export function WeeksChart({ home, today }: { home: Home; today: Day }): ReactElement {
+  const styles = useStyles()
+  return (
+    <Card>
+      <Row gap="xs" style={styles.chart}>
+        {WEEKS_BACK.map((back) => weekOf(home, shiftDay(today, -7 * back))).map(
+          ({ monday, hearts }) => (
+            <Column
+              key={monday}
+              accessible
+              role="img"
+              aria-label={`Week of ${shortDate(monday)}: ${counted(hearts, 'day')}`}
+              gap="xs"
+              fill
+            >
+              <View style={styles.plot}>
+                {hearts > 0 && (
+                  <Words as="strongNote" tone="quiet" centered limited>
+                    {hearts}
+                  </Words>
+                )}
+                <View
+                  style={hearts > 0 ? [styles.bar, { height: hearts * DAY_HEIGHT }] : styles.floor}
+                />
+              </View>
+              <Words as="small" tone="quiet" centered limited>
+                {shortDate(monday)}
+              </Words>
+            </Column>
+          ),
+        )}
+      </Row>
+    </Card>
+  )
+}
+
+const useStyles = paletteStyles((palette) => ({
+  chart: { alignItems: 'flex-start' },
+  plot: { height: 7 * DAY_HEIGHT + 28, justifyContent: 'flex-end', paddingHorizontal: space.xs },
+  bar: {
+    borderRadius: 6,
+    borderWidth: 1,
+    borderColor: palette.sunLine,
+    backgroundColor: palette.sun,
+  },
+  floor: { height: 4, borderRadius: 2, backgroundColor: palette.tint },
+}))

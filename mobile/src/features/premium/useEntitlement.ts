@@ -1,0 +1,67 @@
+/** Keeps the cached entitlement fresh, and has the server verify what a store sold. */
+import { isInForce, type Billing, type Purchase, type ReplyOf } from '@sunpatch/core'
+import {
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type UseMutationResult,
+} from '@tanstack/react-query'
+import { useActions } from '../../store/homeStore'
+import { useServices } from '../../store/services'
+
+export const ENTITLEMENT_QUERY = { queryKey: ['entitlement'] }
+
+const SOONEST_CHECK_MS = 10_000
+const LATEST_CHECK_MS = 6 * 3_600_000
+
+/** At expiry the server learns of a renewal, so the app asks then. */
+function untilNextCheck(reply?: ReplyOf<'getEntitlement'>): number {
+  const left = reply?.entitlement ? reply.entitlement.expiresAt - reply.serverTime : 0
+  return left > 0 ? Math.min(Math.max(left, SOONEST_CHECK_MS), LATEST_CHECK_MS) : LATEST_CHECK_MS
+}
+
+/** True while the first answer is on its way. */
+export function useEntitlementCheck(): boolean {
+  const { account, call, billing } = useServices()
+  const { setEntitlement } = useActions()
+  const userId = account?.id ?? ''
+  const { isLoading, failureCount } = useQuery<ReplyOf<'getEntitlement'>>({
+    ...ENTITLEMENT_QUERY,
+    enabled: account !== null,
+    staleTime: SOONEST_CHECK_MS,
+    refetchInterval: ({ state }) => untilNextCheck(state.data),
+    async queryFn({ signal }) {
+      let reply = await call('getEntitlement', { userId })
+      if (!isInForce(reply.entitlement, reply.serverTime)) {
+        // The connection may have dropped between paying the store and telling the server.
+        const held = await billing?.getEntitlement().catch(() => null)
+        if (held) reply = await call('recordPurchase', { userId, proof: held.proof })
+      }
+      if (!signal.aborted) setEntitlement(reply)
+      return reply
+    },
+  })
+  return isLoading && failureCount === 0
+}
+
+export type PurchaseOutcome = 'premium' | 'nothing' | 'ended' | 'unverified' | 'otherAccount'
+type AskStore = (billing: Billing) => Promise<Purchase | null>
+
+export function usePurchase(): UseMutationResult<PurchaseOutcome, Error, AskStore> {
+  const { account, call, billing } = useServices()
+  const { setEntitlement } = useActions()
+  const queries = useQueryClient()
+  return useMutation({
+    async mutationFn(askStore) {
+      const purchase = billing && (await askStore(billing))
+      if (!purchase || !account) return 'nothing'
+      const reply = await call('recordPurchase', { userId: account.id, proof: purchase.proof })
+      // An answer from before the purchase must not arrive after it.
+      await queries.cancelQueries(ENTITLEMENT_QUERY)
+      queries.setQueryData(ENTITLEMENT_QUERY.queryKey, reply)
+      setEntitlement(reply)
+      if (isInForce(reply.entitlement, reply.serverTime)) return 'premium'
+      return reply.outcome === 'recorded' ? 'ended' : reply.outcome
+    },
+  })
+}

@@ -1,0 +1,47 @@
+/** One suggested step that is not saved yet. */
+import type { StepDraft } from '@sunpatch/core'
+import { useState, type ReactElement } from 'react'
+import { Field } from '../../ui/Field'
+import { IconButton } from '../../ui/IconButton'
+import { TrashIcon } from '../../ui/icons'
+import { MinutesStepper } from './MinutesStepper'
+
+export interface Draft extends StepDraft {
+  key: number
+  problem?: string
+}
+
+interface Props {
+  draft: Draft
+  number: number
+  /** Null removes it. */
+  onChange(draft: Draft | null): void
+}
+
+export function DraftRow({ draft, number, onChange }: Props): ReactElement {
+  const [firstText] = useState(draft.text)
+  return (
+    <Field
+      wraps
+      label={`Step ${number}`}
+      defaultValue={firstText}
+      problem={draft.problem}
+      onChangeText={(text) => onChange({ ...draft, text, problem: undefined })}
+      besideLabel={
+        <>
+          <MinutesStepper
+            minutes={draft.minutes}
+            onChange={(minutes) => onChange({ ...draft, minutes })}
+          />
+          <IconButton
+            icon={TrashIcon}
+            tone="quiet"
+            size={20}
+            spoken={`Remove step ${number}`}
+            onPress={() => onChange(null)}
+          />
+        </>
+      }
+    />
+  )
+}

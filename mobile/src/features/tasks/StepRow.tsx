@@ -1,0 +1,56 @@
+/** A step in Task detail. Its grip drags it; its edit sheet moves it without dragging. */
+import { offerStep, type Step } from '@sunpatch/core'
+import { memo, type ReactElement } from 'react'
+import { Pressable, StyleSheet } from 'react-native'
+import { useReorderableDrag } from 'react-native-reorderable-list'
+import { useHomeStore } from '../../store/homeStore'
+import { CheckRow } from '../../ui/CheckRow'
+import { Icon } from '../../ui/Icon'
+import { IconButton } from '../../ui/IconButton'
+import { GripVerticalIcon, PencilIcon } from '../../ui/icons'
+import { Row } from '../../ui/Layout'
+import { TOUCH_TARGET } from '../../ui/theme'
+
+interface Props {
+  step: Step
+  done: boolean
+  onEdit(step: Step): void
+}
+
+export const StepRow = memo(function StepRow({ step, done, onEdit }: Props): ReactElement {
+  const store = useHomeStore()
+  const drag = useReorderableDrag()
+
+  function toggle(): void {
+    const { home, tick, untick } = store.getState()
+    if (done) untick(step)
+    else tick(offerStep(home, step))
+  }
+
+  return (
+    <Row gap="none">
+      <CheckRow text={step.text} detail={`${step.minutes} min`} checked={done} onToggle={toggle} />
+      <IconButton
+        icon={PencilIcon}
+        tone="quiet"
+        size={20}
+        spoken={`Edit ${step.text}`}
+        onPress={() => onEdit(step)}
+      />
+      <Pressable aria-hidden tabIndex={-1} testID="grip" onPressIn={drag} style={styles.grip}>
+        <Icon shape={GripVerticalIcon} tone="outline" />
+      </Pressable>
+    </Row>
+  )
+})
+
+const styles = StyleSheet.create({
+  grip: {
+    width: TOUCH_TARGET,
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    justifyContent: 'center',
+    // Otherwise a browser takes a finger's drag for scrolling.
+    touchAction: 'none',
+  },
+})

@@ -1,0 +1,53 @@
+/** Task detail: a checklist of steps to tick, reorder, edit, add and delete. */
+import { findProgress, type Step, type TaskProgress } from '@sunpatch/core'
+import { useState, type ReactElement } from 'react'
+import ReorderableList from 'react-native-reorderable-list'
+import { useActions, useHomeState } from '../../store/homeStore'
+import { CardSlice } from '../../ui/Card'
+import { BackBar } from '../../ui/Headers'
+import { Leave } from '../../ui/Leave'
+import type { ScreenProps } from '../../ui/routes'
+import { LIST_PADDING, Screen } from '../../ui/Screen'
+import { StepRow } from './StepRow'
+import { StepSheet } from './StepSheet'
+import { TaskControls } from './TaskControls'
+import { TaskSummary } from './TaskSummary'
+
+export function TaskScreen({ route }: ScreenProps<'Task'>): ReactElement {
+  const progress = useHomeState(({ home, today }) => findProgress(home, route.params.taskId, today))
+  return progress ? <TaskDetail progress={progress} /> : <Leave />
+}
+
+function TaskDetail({ progress }: { progress: TaskProgress }): ReactElement {
+  const { moveStep } = useActions()
+  const { task, steps, openSteps } = progress
+  const roomName = useHomeState(({ home }) => home.get('room', task.roomId)?.name ?? 'Task')
+  const [editing, setEditing] = useState<Step | 'new'>()
+
+  return (
+    <Screen list header={<BackBar title={roomName} />}>
+      <ReorderableList
+        data={steps}
+        keyExtractor={(step) => step.id}
+        onReorder={({ from, to }) => moveStep(progress, from, to)}
+        contentContainerStyle={LIST_PADDING}
+        ListHeaderComponent={<TaskSummary progress={progress} />}
+        ListFooterComponent={
+          <TaskControls progress={progress} onAddStep={() => setEditing('new')} />
+        }
+        renderItem={({ item, index }) => (
+          <CardSlice index={index} count={steps.length}>
+            <StepRow step={item} done={!openSteps.includes(item)} onEdit={setEditing} />
+          </CardSlice>
+        )}
+      />
+      {editing && (
+        <StepSheet
+          progress={progress}
+          stepId={editing === 'new' ? undefined : editing.id}
+          onClose={() => setEditing(undefined)}
+        />
+      )}
+    </Screen>
+  )
+}
