@@ -174,7 +174,7 @@ export const BATHROOM: readonly LibraryTask[] = [
     repeatDays: 7,
     goodEnough: 'one dry towel is waiting for you',
     demands: ['standing'],
-    alsoCalled: ['wash towels', 'swap towels', 'hang up towels', 'wash the bath mat'],
+    alsoCalled: ['swap towels', 'hang up towels', 'put out fresh towels'],
     steps: [
       step(
         'Put the used towels in the laundry',

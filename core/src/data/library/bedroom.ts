@@ -40,7 +40,7 @@ export const BEDROOM: readonly LibraryTask[] = [
     repeatDays: 1,
     goodEnough: 'the covers are mostly on the bed',
     demands: ['standing'],
-    alsoCalled: ['make my bed', 'straighten the duvet', 'fix the covers'],
+    alsoCalled: ['make my bed', 'straighten the duvet', 'smooth the covers'],
     steps: [
       step(
         'Pull the covers up to the pillows',
@@ -68,7 +68,12 @@ export const BEDROOM: readonly LibraryTask[] = [
     repeatDays: 3,
     goodEnough: 'you see more floor than clothes',
     demands: ['bending'],
-    alsoCalled: ['clothes on the floor', 'floordrobe', 'gather dirty laundry', 'tidy clothes'],
+    alsoCalled: [
+      'clothes on the floor',
+      'floordrobe',
+      'tidy clothes',
+      'pick up laundry off the floor',
+    ],
     steps: [
       step('Toss stray socks in the hamper', 1, 3, 'Toss in two socks', 'Spot one sock'),
       step(
@@ -225,7 +230,7 @@ export const BEDROOM: readonly LibraryTask[] = [
     commonness: 2,
     goodEnough: 'nothing is peeking out',
     demands: ['bending', 'reaching'],
-    alsoCalled: ['clean under bed', 'underbed storage', 'dust bunnies'],
+    alsoCalled: ['clean under bed', 'storage under the bed', 'dust bunnies'],
     steps: [
       step(
         'Nudge things out from under the bed with a broom',

@@ -18,6 +18,7 @@ export const CAR: readonly LibraryTask[] = [
       'car boot',
       'clean out truck',
       'clean the van',
+      'get trash out of the car',
     ],
     steps: [
       step(
@@ -82,7 +83,14 @@ export const CAR: readonly LibraryTask[] = [
     repeatDays: 30,
     goodEnough: 'the windows and lights are clear',
     demands: ['standing', 'bending', 'reaching', 'wetHands'],
-    alsoCalled: ['car wash', 'wash the truck', 'clean windshield', 'windscreen', 'wax the car'],
+    alsoCalled: [
+      'car wash',
+      'wash the truck',
+      'clean windshield',
+      'windscreen',
+      'wax the car',
+      'clean car windows',
+    ],
     steps: [
       step('Hose the loose dirt off the car', 2, 3, 'Rinse the hood', 'Turn on the hose'),
       step(

@@ -53,6 +53,7 @@ export const FLOORS: readonly LibraryTask[] = [
       'vacuum living room',
       'vacuum bedroom',
       'vacuum carpet',
+      'run the roomba',
     ],
     steps: [
       step(

@@ -11,7 +11,15 @@ export const PAPER: readonly LibraryTask[] = [
     repeatDays: 7,
     goodEnough: 'the junk is out and the real mail is in one stack',
     demands: [],
-    alsoCalled: ['open the post', 'go through mail', 'junk mail', 'open letters'],
+    alsoCalled: [
+      'open the post',
+      'go through mail',
+      'junk mail',
+      'open letters',
+      'get the mail',
+      'sort bills',
+      'bring in the mail',
+    ],
     steps: [
       step(
         'Gather the mail into one stack',
@@ -75,7 +83,15 @@ export const PAPER: readonly LibraryTask[] = [
     repeatDays: 30,
     goodEnough: 'the important papers share one home',
     demands: [],
-    alsoCalled: ['file papers', 'filing', 'file paperwork', 'organize filing cabinet'],
+    alsoCalled: [
+      'file papers',
+      'filing',
+      'file paperwork',
+      'organize filing cabinet',
+      'file bills',
+      'organize files',
+      'file receipts',
+    ],
     steps: [
       step('Label one folder for this year', 1, 1, 'Find a folder', 'Find a pen'),
       step(
@@ -130,7 +146,7 @@ export const PAPER: readonly LibraryTask[] = [
     repeatDays: 30,
     goodEnough: 'what is left is what you want to read',
     demands: [],
-    alsoCalled: ['recycle magazines', 'old newspapers', 'catalogues', 'donate books'],
+    alsoCalled: ['recycle magazines', 'old newspapers', 'catalogues'],
     steps: [
       step('Recycle old newspapers and catalogs', 2, 4, 'Recycle one catalog', 'Check one date'),
       step(

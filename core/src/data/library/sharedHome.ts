@@ -11,7 +11,7 @@ export const SHARED_HOME: readonly LibraryTask[] = [
     repeatDays: 3,
     goodEnough: 'someone else has room to sit',
     demands: ['standing'],
-    alsoCalled: ['tidy common area', 'clean shared space', 'communal areas'],
+    alsoCalled: ['tidy the common room', 'clean the shared kitchen', 'communal living room'],
     steps: [
       step(
         'Take your own dishes out of the shared room',

@@ -16,6 +16,7 @@ export const STORAGE: readonly LibraryTask[] = [
       'storage unit',
       'storage room',
       'label bins',
+      'clean under the stairs',
     ],
     steps: [
       step('Look through the top of one storage box', 2, 1, 'Lift the lid', 'Choose one box'),
@@ -241,6 +242,8 @@ export const STORAGE: readonly LibraryTask[] = [
       'take down Christmas lights',
       'pack up decorations',
       'put away Christmas things',
+      'take down the tree',
+      'take down lights',
     ],
     steps: [
       step(
