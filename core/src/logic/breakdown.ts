@@ -3,7 +3,7 @@ import { stemmer } from 'stemmer'
 import { GENERAL_STEPS, STEPS_BY_VERB } from '../data/genericSteps'
 import { foldText } from '../domain/text'
 import type { StepDraft } from '../domain/values'
-import { searchLibrary } from './search'
+import { taskMeantBy } from './search'
 
 function stemmed(text: string): string {
   return ` ${foldText(text)
@@ -23,6 +23,6 @@ function stepsForVerb(title: string): readonly StepDraft[] | undefined {
 }
 
 export function suggestSteps(title: string): StepDraft[] {
-  const steps = searchLibrary(title)[0]?.steps ?? stepsForVerb(title) ?? GENERAL_STEPS
+  const steps = taskMeantBy(title)?.steps ?? stepsForVerb(title) ?? GENERAL_STEPS
   return steps.map(({ text, minutes, visualImpact }) => ({ text, minutes, visualImpact }))
 }

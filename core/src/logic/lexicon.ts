@@ -47,33 +47,41 @@ export function splitWords(text: string): string[] {
   )
 }
 
-const LONGEST_ENTRY = 3
-
 /** Only verbs are stemmed: a bed is not bedding, and books are not bookings. */
 const CONJUGATED: readonly Role[] = ['cleaning', 'tidying', 'narrow', 'chore']
 
-function stemOf(words: readonly string[]): string {
-  return words.map(stemmer).join(' ')
+const TAKES_ES = /(?:[sx]|[cs]h|to)$/
+const HAS_VERB_ENDING = /(?:ing|ed)\b/
+
+function stemOf(entry: string): string {
+  return entry.split(' ').map(stemmer).join(' ')
 }
 
-/** A spelling, then what its singular or plural could be. */
-export function numbersOf(spelling: string): string[] {
-  if (spelling.length < 3) return [spelling]
-  if (!/[^s]s$/.test(spelling))
-    return [spelling, spelling + (/(?:[sx]|[cs]h|to)$/.test(spelling) ? 'es' : 's')]
-  return [
-    spelling,
-    spelling.slice(0, -1),
-    spelling.replace(/ies$/, 'y').replace(/([sxh])es$/, '$1'),
-  ]
+/** What a spelling could be in the other number: its singulars, or its plurals. */
+export function otherNumbers(spelling: string): string[] {
+  if (spelling.length < 3) return []
+  if (!spelling.endsWith('s')) return [spelling + (TAKES_ES.test(spelling) ? 'es' : 's')]
+  if (spelling.endsWith('ss')) return [`${spelling}es`]
+  const singular = spelling.slice(0, -1)
+  if (spelling.endsWith('ies')) return [singular, `${spelling.slice(0, -3)}y`]
+  const shorter = spelling.slice(0, -2)
+  return spelling.endsWith('es') && TAKES_ES.test(shorter) ? [singular, shorter] : [singular]
+}
+
+/** Single letters, owners' names and adverbs say nothing about the job. */
+function unlisted(spelling: string): Word {
+  const role = /^[a-z]$|'s$|.{4}ly$/.test(spelling) ? 'filler' : 'unknown'
+  return { spelling, term: spelling, role }
 }
 
 export class Lexicon {
   private readonly bySpelling = new Map<string, Word>()
   private readonly byStem = new Map<string, Word>()
 
-  /** Words of `phrases` that no list has are things if a phrase ends in them, else details. */
-  constructor(phrases: readonly string[]) {
+  /** The middle words of three-word entries, which spare most words a third look-up. */
+  private readonly middles = new Set<string | undefined>()
+
+  constructor() {
     this.learn('cleaning', CLEANING_VERBS)
     this.learn('tidying', TIDYING_VERBS)
     this.learn('narrow', NARROW_VERBS)
@@ -87,63 +95,67 @@ export class Lexicon {
     this.learn('aside', alone(ASIDES))
     this.learn('filler', alone(FILLERS))
     this.learn('elsewhere', alone(NOT_HOUSEWORK))
-    const read = phrases.map((phrase) => this.read(splitWords(phrase)))
-    this.learnUnknown(
-      'thing',
-      read.flatMap((words) => words.slice(-1)),
-    )
-    this.learnUnknown('detail', read.flat())
     this.learn('unknown', alone(OTHER_VERBS.filter((verb) => !this.find(verb))))
   }
 
   /** The first meaning given to a spelling or a stem stays. */
   private learn(role: Role, groups: readonly (readonly string[])[]): void {
-    for (const group of groups) {
-      for (const entry of group) {
-        const spelling = entry.replaceAll(' ', '')
-        const word: Word = { spelling, term: group[0] ?? entry, role }
-        if (!this.bySpelling.has(spelling)) this.bySpelling.set(spelling, word)
-        const stem = CONJUGATED.includes(role) ? stemOf(entry.split(' ')) : null
+    const isConjugated = CONJUGATED.includes(role)
+    groups.forEach((group) => {
+      group.forEach((entry) => {
+        const parts = entry.split(' ')
+        if (parts.length === 3) this.middles.add(parts[1])
+        const word: Word = { spelling: parts.join(''), term: group[0] ?? entry, role }
+        if (!this.bySpelling.has(word.spelling)) this.bySpelling.set(word.spelling, word)
+        const stem = isConjugated && stemOf(entry)
         if (stem && !this.byStem.has(stem)) this.byStem.set(stem, word)
-      }
-    }
+      })
+    })
   }
 
-  private learnUnknown(role: Role, words: readonly Word[]): void {
-    for (const word of words) {
-      if (word.role === 'unknown' && !this.find(word.spelling)) this.learn(role, [[word.spelling]])
+  /** Reads the library's phrases. A word that no list has is a thing if it ends one, else a detail. */
+  adopt(phrases: readonly string[]): Word[][] {
+    const read = phrases.map((phrase) => this.read(splitWords(phrase)))
+    const known = (word: Word, role: Role): Word => {
+      if (word.role !== 'unknown') return word
+      if (!this.find(word.spelling)) this.learn(role, [[word.spelling]])
+      return this.find(word.spelling) ?? word
     }
+    read.flatMap((words) => words.slice(-1)).forEach((last) => known(last, 'thing'))
+    return read.map((words) => words.map((word) => known(word, 'detail')))
   }
 
   words(): Word[] {
     return Array.from(this.bySpelling.values())
   }
 
-  find(...typed: string[]): Word | undefined {
-    const spelling = typed.join('').replace(/'s$/, '')
-    const word =
-      numbersOf(spelling)
-        .map((form) => this.bySpelling.get(form))
-        .find(Boolean) ?? this.byStem.get(stemOf(typed))
-    return word && { ...word, spelling }
+  /** `typed` is one word, or a few with spaces between them. */
+  find(typed: string): Word | undefined {
+    const spelling = typed.replace(/ |'s$/g, '')
+    const listed = this.bySpelling.get(spelling)
+    if (listed) return listed
+    const other = otherNumbers(spelling).find((form) => this.bySpelling.has(form))
+    const word = other
+      ? this.bySpelling.get(other)
+      : HAS_VERB_ENDING.test(typed) && this.byStem.get(stemOf(typed))
+    return word ? { spelling, term: word.term, role: word.role } : undefined
   }
 
-  /** Takes the longest entry at each point, and leaves out fillers, owners' names and adverbs. */
+  /** Takes the longest entry at each point, and leaves out fillers. */
   read(typed: readonly string[]): Word[] {
     const words: Word[] = []
-    for (let at = 0, length = 1; at < typed.length; at += length) {
-      let word: Word | undefined
-      length = Math.min(LONGEST_ENTRY, typed.length - at) + 1
-      while (!word && length > 1) word = this.find(...typed.slice(at, at + --length))
-      const spelling = typed[at] ?? ''
-      words.push(
-        word ?? {
-          spelling,
-          term: spelling,
-          role: /^.$|'s$|.{4}ly$/.test(spelling) ? 'filler' : 'unknown',
-        },
-      )
+    let at = 0
+    while (at < typed.length) {
+      let end = Math.min(at + (this.middles.has(typed[at + 1]) ? 3 : 2), typed.length)
+      let word = this.find(typed.slice(at, end).join(' '))
+      while (!word && end > at + 1) {
+        end -= 1
+        word = this.find(typed.slice(at, end).join(' '))
+      }
+      word ??= unlisted(typed[at] ?? '')
+      if (word.role !== 'filler') words.push(word)
+      at = end
     }
-    return words.filter((word) => word.role !== 'filler')
+    return words
   }
 }

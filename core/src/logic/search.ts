@@ -1,71 +1,67 @@
 /** Finds library tasks for a title as someone would type it, and none for what is no chore. */
-import MiniSearch from 'minisearch'
 import { LIBRARY } from '../data/library'
 import type { LibraryTask } from '../domain/library'
-import { Lexicon, splitWords } from './lexicon'
-import type { Phrase } from './matching'
-import { fittingPhrases, score, termsOf } from './matching'
-import { Speller } from './spelling'
+import { Catalog } from './catalog'
+import { splitWords } from './lexicon'
+import type { Match } from './matching'
+import { bearsOutGuess, matchPhrases, termsOf } from './matching'
+import type { Title } from './titles'
 import { parseTitle } from './titles'
 
 const MAX_RESULTS = 4
 const MAX_LENGTH = 200
 
 /** A result has to score this share of the best one. */
-const MIN_SHARE = 0.5
+const MIN_SHARE = 0.6
 
-interface Catalog {
-  phrases: Phrase[]
-  index: MiniSearch<{ id: number; terms: string }>
-  speller: Speller
+/** Each way to finish a word is worth this much of the likelier one before it. */
+const COMPLETION_DECAY = 0.95
+
+/** A task stands in for a title only if it explains this much of it. */
+const GOOD_COVERAGE = 0.55
+
+let built: Catalog | undefined
+
+function catalog(): Catalog {
+  return (built ??= new Catalog(LIBRARY))
 }
 
-let catalog: Catalog | undefined
-
-function wordingsOf(task: LibraryTask): string[] {
-  return [task.title, ...task.alsoCalled]
+function matchesOf(title: Title): Match[] {
+  const keywords = title.objects.length > 0 ? title.objects.flat() : title.verbs
+  return matchPhrases(title, catalog().phrasesWith(termsOf(keywords)))
 }
 
-function buildCatalog(): Catalog {
-  const lexicon = new Lexicon(LIBRARY.flatMap(wordingsOf))
-  const phrases = LIBRARY.flatMap((task): Phrase[] => {
-    const titles = wordingsOf(task).map((text) => parseTitle(lexicon.read(splitWords(text))))
-    const taskTerms = new Set(titles.flatMap((title) => termsOf(title.words)))
-    return titles.map((title) => ({ ...title, task, taskTerms }))
-  })
-
-  const index: Catalog['index'] = new MiniSearch({
-    fields: ['terms'],
-    tokenize: (terms) => terms.split(','),
-  })
-  index.addAll(phrases.map(({ words }, id) => ({ id, terms: termsOf(words).join() })))
-
-  const uses = new Map<string, number>()
-  for (const { term } of phrases.flatMap(({ words }) => words)) {
-    uses.set(term, (uses.get(term) ?? 0) + 1)
-  }
-  return { phrases, index, speller: new Speller(lexicon, (term) => uses.get(term) ?? 0) }
+function rank(text: string, isFinished: boolean): Match[] {
+  if (text.length > MAX_LENGTH) return []
+  const typed = splitWords(text)
+  if (typed.length === 0) return []
+  const { lexicon, speller } = catalog()
+  const read = (words: readonly string[]): Title => parseTitle(lexicon.read(words))
+  const guesses = (isFinished ? [] : speller.complete(typed)).map(read).flatMap((title, at) =>
+    matchesOf(title)
+      .filter(({ phrase }) => bearsOutGuess(title, phrase))
+      .map((match) => ({ ...match, points: match.points * COMPLETION_DECAY ** at })),
+  )
+  return [...matchesOf(read(speller.correct(typed))), ...guesses].sort(
+    (a, b) => b.points - a.points,
+  )
 }
 
-/** A few tasks, best first. The index is built on first use. */
+/** A few tasks, best first. Until a space follows it, the last word may be half typed. */
 export function searchLibrary(text: string): LibraryTask[] {
-  if (text.length > MAX_LENGTH || text.trim() === '') return []
-  const { phrases, index, speller } = (catalog ??= buildCatalog())
-  const matches = speller
-    .readings(splitWords(text))
-    .map(parseTitle)
-    .flatMap((title) => {
-      const keywords = title.objects.length > 0 ? title.objects.flat() : title.verbs
-      const candidates = index
-        .search(termsOf(keywords).join())
-        .flatMap(({ id }) => phrases[Number(id)] ?? [])
-      return fittingPhrases(title, candidates).map((phrase) => ({
-        task: phrase.task,
-        points: score(title, phrase),
-      }))
-    })
-    .sort((a, b) => b.points - a.points)
+  const matches = rank(text, text.endsWith(' '))
   const cutoff = (matches[0]?.points ?? 0) * MIN_SHARE
-  const tasks = matches.filter(({ points }) => points >= cutoff).map(({ task }) => task)
+  const tasks = matches.filter(({ points }) => points >= cutoff).map(({ phrase }) => phrase.task)
   return [...new Set(tasks)].slice(0, MAX_RESULTS)
+}
+
+/** The task that a finished title means, when the match is good enough to use unasked. */
+export function taskMeantBy(title: string): LibraryTask | undefined {
+  const [best] = rank(title, true)
+  return best && best.coverage >= GOOD_COVERAGE ? best.phrase.task : undefined
+}
+
+/** Builds the index, which the first search would otherwise wait for. Call it when idle. */
+export function warmSearch(): void {
+  catalog()
 }

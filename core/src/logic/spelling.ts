@@ -1,11 +1,13 @@
 /** Guesses the words behind typos, and behind a last word that is still being typed. */
-import MiniSearch from 'minisearch'
+import SearchableMap from 'minisearch/SearchableMap'
 import type { Lexicon, Word } from './lexicon'
-import { numbersOf } from './lexicon'
+import { otherNumbers } from './lexicon'
+import { is } from './titles'
 
 const MIN_TYPO_LENGTH = 3
+const MAX_TYPO_LENGTH = 24
 const MIN_PREFIX_LENGTH = 2
-const MAX_COMPLETIONS = 8
+const MAX_COMPLETIONS = 6
 
 /** In a shorter word, one wrong or extra letter usually makes another real word. */
 const ONE_EDIT_LENGTH = 6
@@ -16,74 +18,108 @@ function lettersOf(spelling: string): string {
 }
 
 export class Speller {
-  private readonly index = new MiniSearch<Word>({
-    idField: 'spelling',
-    fields: ['spelling'],
-    storeFields: ['term'],
-  })
+  /** A typo is taken to keep its first letter, so each letter's tree is built when it is needed. */
+  private readonly trees = new Map<string, SearchableMap<Word>>()
+  private readonly spellingUses = new Map<string, number>()
+  private readonly usedTerms = new Set<string>()
 
-  /** `usesOf` counts a term's uses in the library, which makes it the likelier guess. */
+  /** The words that the library uses most are the likeliest guesses. */
   constructor(
     private readonly lexicon: Lexicon,
-    private readonly usesOf: (term: string) => number,
+    libraryWords: readonly Word[],
   ) {
-    this.index.addAll(lexicon.words())
+    libraryWords.forEach(({ spelling, term }) => {
+      this.spellingUses.set(spelling, (this.spellingUses.get(spelling) ?? 0) + 1)
+      this.usedTerms.add(term)
+    })
   }
 
-  private similarTo(typed: string, how: { fuzzy: number } | { prefix: true }): string[] {
-    return this.index
-      .search(typed, how)
-      .sort((a, b) => this.usesOf(String(b.term)) - this.usesOf(String(a.term)))
-      .map(({ id }) => String(id))
-      .filter((spelling) => spelling[0] === typed[0])
+  private treeFor(typed: string): SearchableMap<Word> {
+    const letter = typed.charAt(0)
+    const built = this.trees.get(letter)
+    if (built) return built
+    const tree = new SearchableMap<Word>()
+    for (const word of this.lexicon.words()) {
+      if (word.spelling.startsWith(letter)) tree.set(word.spelling, word)
+    }
+    this.trees.set(letter, tree)
+    return tree
   }
 
-  private correct(typed: string): string | undefined {
-    const oneEdit = this.similarTo(typed, { fuzzy: 1 })
-    const twoEdits = this.similarTo(typed, { fuzzy: 2 })
-    const swappedOrDoubled = twoEdits.find((word) => lettersOf(word) === lettersOf(typed))
+  private likeliestFirst(words: Word[]): Word[] {
+    const usesOf = ({ spelling, term }: Word): number =>
+      (this.spellingUses.get(spelling) ?? 0) + Number(this.usedTerms.has(term))
+    return words.sort((a, b) => usesOf(b) - usesOf(a))
+  }
+
+  private nearestTo(typed: string): string | undefined {
+    const found = this.treeFor(typed).fuzzyGet(typed, 2)
+    const near = this.likeliestFirst(Array.from(found.values(), ([word]) => word)).map(
+      (word) => word.spelling,
+    )
+    const letters = lettersOf(typed)
+    const isSwappedOrDoubled = (word: string): boolean => lettersOf(word) === letters
+    const isOneSlip = (word: string): boolean =>
+      found.get(word)?.[1] === 1 &&
+      (typed.length >= ONE_EDIT_LENGTH || word.length > Math.max(typed.length, 4))
     return (
-      swappedOrDoubled ??
-      oneEdit.find(
-        (word) => typed.length >= ONE_EDIT_LENGTH || word.length > Math.max(typed.length, 4),
-      ) ??
-      (typed.length >= TWO_EDITS_LENGTH ? twoEdits[0] : undefined)
+      near.find(isSwappedOrDoubled) ??
+      near.find(isOneSlip) ??
+      (typed.length >= TWO_EDITS_LENGTH ? near[0] : undefined)
     )
   }
 
   /** Lists hold a word in the singular or the plural, so both are tried. */
-  private respell(typed: string): string {
-    if (typed.length < MIN_TYPO_LENGTH || typed.endsWith("'s")) return typed
-    const forms = typed.length > 4 ? numbersOf(typed) : [typed]
-    return forms.map((form) => this.correct(form)).find(Boolean) ?? typed
+  private respell(typed: string): string | undefined {
+    const forms = typed.length > 4 ? [typed, ...otherNumbers(typed)] : [typed]
+    return forms.map((form) => this.nearestTo(form)).find(Boolean)
   }
 
   /** "Yardwork" is two words that we know. */
-  private unjoin(typed: string): string[] {
+  private unjoin(typed: string): string[] | undefined {
     for (let at = MIN_TYPO_LENGTH; at <= typed.length - MIN_TYPO_LENGTH; at++) {
       const halves = [typed.slice(0, at), typed.slice(at)]
-      if (halves.every((half) => this.lexicon.find(half))) return halves
+      const words = halves.map((half) => this.lexicon.find(half))
+      if (words.every((word) => word && word.role !== 'filler')) return halves
     }
-    return [typed]
+    return undefined
   }
 
-  /** Each way to read what was typed. */
-  readings(typed: readonly string[]): Word[][] {
-    const asTyped = this.lexicon.read(typed)
-    const isNew = (word: string): boolean =>
-      !this.lexicon.find(word) && asTyped.some(({ spelling }) => spelling === word)
-    const respelled = typed.map((word) => (isNew(word) ? this.respell(word) : word))
-    const separated = respelled.flatMap((word) => (isNew(word) ? this.unjoin(word) : word))
-    const last = typed[typed.length - 1] ?? ''
-    const completed = [1, 2].flatMap((count) => {
-      const start = [...respelled.slice(-count, -1), last].join('')
-      const unfinished = isNew(last) || (last.length < 3 && count > 1 && typed.length > 1)
-      if (!unfinished || start.length < MIN_PREFIX_LENGTH) return []
-      return this.similarTo(start, { prefix: true })
-        .filter((word) => this.usesOf(this.lexicon.find(word)?.term ?? '') > 0)
-        .slice(0, MAX_COMPLETIONS)
-        .map((word) => [...respelled.slice(0, -count), word])
+  /** The typed words, with the typos mended that can be. */
+  correct(typed: readonly string[]): string[] {
+    const unknown = this.lexicon.read(typed).filter(is('unknown'))
+    return typed.flatMap((word) => {
+      const mayBeTypo =
+        word.length >= MIN_TYPO_LENGTH &&
+        word.length <= MAX_TYPO_LENGTH &&
+        unknown.some(({ spelling }) => spelling === word) &&
+        !this.lexicon.find(word)
+      return mayBeTypo ? (this.respell(word) ?? this.unjoin(word) ?? word) : word
     })
-    return [separated, ...completed].map((words) => this.lexicon.read(words))
+  }
+
+  /** A whole word may be on its way to another: "make be", "water plan". "Wash hair" is not. */
+  private mayGoOn(before: readonly string[], last: string): boolean {
+    if ('the'.startsWith(last)) return false
+    if (before.length > 0 && this.lexicon.find([...before.slice(-1), last].join(' '))) return false
+    const word = this.lexicon.find(last)
+    if (!word || is('filler', 'link', 'aside', 'unknown')(word)) return true
+    return word.role === 'elsewhere' && is('cleaning', 'narrow')(this.lexicon.read(before)[0])
+  }
+
+  /** Ways to finish the last word, likeliest first. "Living r" is finished as one entry. */
+  complete(typed: readonly string[]): string[][] {
+    const last = typed[typed.length - 1] ?? ''
+    const before = this.correct(typed.slice(0, -1))
+    if (!this.mayGoOn(before, last)) return []
+    const finish = (kept: readonly string[], start: string): string[][] => {
+      if (start.length < MIN_PREFIX_LENGTH) return []
+      return this.likeliestFirst(Array.from(this.treeFor(start).atPrefix(start).values()))
+        .filter(({ spelling, term }) => spelling !== start && this.usedTerms.has(term))
+        .filter(({ term }, at, all) => all.findIndex((word) => word.term === term) === at)
+        .map(({ spelling }) => [...kept, spelling])
+    }
+    const joined = typed.length > 1 ? finish(before.slice(0, -1), typed.slice(-2).join('')) : []
+    return [...joined, ...finish(before, last)].slice(0, MAX_COMPLETIONS)
   }
 }

@@ -1,5 +1,5 @@
 /** Works out what a to-do title is about, and whether that can be housework. */
-import { TWO_SENSES } from '../data/vocabulary/household'
+import { BOUGHT, PLAIN_CHORES, TWO_SENSES } from '../data/vocabulary/household'
 import { OTHER_VERBS } from '../data/vocabulary/verbs'
 import type { Role, Word } from './lexicon'
 
@@ -11,6 +11,8 @@ export interface Title {
   objects: Word[][]
   /** The main noun of each object, and any word that is a chore by itself. */
   subjects: Word[]
+  /** The word that opened the reason or time. */
+  aside: Word | undefined
 }
 
 export function is(...roles: Role[]): (word: Word | undefined) => boolean {
@@ -44,12 +46,14 @@ export function parseTitle(all: readonly Word[]): Title {
   const objects = runs.filter((run) => run.length > 0)
   const mainNouns = objects.map(mainNoun)
   const subjects = words.filter((word) => word.role === 'chore' || mainNouns.includes(word))
-  return { words, verbs: words.filter(isVerb), objects, subjects }
+  return { words, verbs: words.filter(isVerb), objects, subjects, aside: all[aside] }
 }
 
 /** Whether the title opens with work for the hands, which vouches for words that we do not know. */
 export function isHandsOn({ words }: Title): boolean {
-  return is('cleaning')(words[0]) || (is('chore')(words[0]) && is('place', 'thing')(words[1]))
+  const [first, second] = words
+  if (first?.role !== 'chore') return first?.role === 'cleaning'
+  return PLAIN_CHORES.includes(first.term) || is('place', 'thing')(second)
 }
 
 function isHouseholdObject(object: readonly Word[], title: Title): boolean {
@@ -64,12 +68,24 @@ function isHouseholdObject(object: readonly Word[], title: Title): boolean {
   return isHousehold(noun) && hasVerb && !hasTwoSenses
 }
 
+/** With no verb to go by, "curtains for the den" and "light bulbs" are things to buy. */
+function isBareAndDoubtful({ words, verbs, subjects, aside }: Title): boolean {
+  if (words.length === 1 && BOUGHT.includes(words[0]?.spelling ?? '')) return true
+  if (verbs.length > 0 || words.some(is('chore'))) return false
+  return (
+    aside?.term === 'for' ||
+    words.some(isUnfamiliar) ||
+    subjects.some(({ term }) => BOUGHT.includes(term))
+  )
+}
+
 export function canBeHousework(title: Title): boolean {
   const [first, second] = title.words.filter((word) => word.role !== 'link')
   // Alone, "mail" or "grill" is a noun.
   if (!first || (second && OTHER_VERB_SPELLINGS.has(first.spelling))) return false
+  if (isBareAndDoubtful(title)) return false
   const [object, ...others] = title.objects
-  if (!object) return title.verbs.some(is('cleaning', 'tidying'))
+  if (!object) return title.verbs.length > 0 && !title.verbs.some(is('narrow'))
   if (isHouseholdObject(object, title)) {
     // "Tables in the database" are no furniture.
     const isVague = TWO_SENSES.includes(mainNoun(object)?.term ?? '')

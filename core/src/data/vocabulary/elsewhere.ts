@@ -3,7 +3,7 @@ import { list } from './lists'
 
 const ON_A_SCREEN = `
   email, inbox, gmail, outlook, spam, voicemail, messages, texts, contacts, calendar, notifications,
-  computer, pc, mac, macbook, ipad, iphone, android, kindle, desktop, drive, disk, usb, sd, folder,
+  computer, laptop, phone, clean install, pc, mac, macbook, ipad, iphone, android, kindle, desktop, drive, disk, usb, sd, folder,
   downloads, docs, pdf, bookmarks, tabs, browser, chrome, cache, cookies, history, memory, password,
   account, profile, app, cloud, icloud, dropbox, onedrive, google, evernote, notion, trello, jira, slack,
   facebook, instagram, twitter, linkedin, pinterest, youtube, itunes, spotify, playlist, podcast, music,
@@ -22,29 +22,29 @@ const WORK_AND_MONEY = `
   budget, finances, money, cash, bank, debt, loan, overdraft, mortgage, rent, lease, credit, card, balance,
   tax, invoice, bill, payment, fee, expenses, pension, insurance, warranty, registration, license, licence,
   permit, visa, passport, customs, subscription, quote, estimate, deposit, refund, sale, sales, mot,
-  time sheet, cheat sheet, appointment, appt, booking, reservation, flight, hotel, transport, delivery
+  office hours, time sheet, cheat sheet, appointment, appt, booking, reservation, flight, hotel, transport, delivery
 `
 
 const BODY_AND_MIND = `
   teeth, tooth, dentist, dental, hygienist, retainer, dentures, face, skin, pores, acne, ears, eyes, nose,
   sinuses, throat, hands, feet, nails, beard, bangs, eyebrows, body, myself, wound, piercing, tattoo, colon,
-  doctor, vet, prescription, supplement, vitamins, tablets, levels, blood, diet, eating, recipe, workout,
+  doctor, vet, prescription, supplement, vitamins, iron pills, tablets, levels, blood, diet, eating, recipe, workout,
   exercises, yoga, jerk, pelvic, mind, thoughts, life, act, feelings, conscience, name, language, slate,
   misunderstanding, confusion, differences, details, kinks, priorities, goals, ideas, skills, childcare
 `
 
 const OCCASIONS = `
   wedding, birthday, baby shower, bridal, funeral, event, reunion, conference, fundraiser, playdate, date,
-  gift, present, concert, club, show, beach, park, river, volunteer, blood drive, iron man
+  carpool, gift, present, concert, club, show, beach, park, river, volunteer, blood drive, iron man
 `
 
 const SERVICES_AND_SHOPPING = `
   dry cleaning, dry clean, dry cleaner, cleaner, maid, housekeeper, lady, guy, man, plumber, electrician,
   landlord, contractor, service, repair, repairman, replacement, installation, remodel, renovation, chimney,
-  detergent, softener, liquid, powder, spray, gel, pods, wipes, remover, killer, dish soap, laundry soap,
+  detergent, softener, liquid, powder, gel, pods, wipes, remover, killer, dish soap, laundry soap,
   paper towels, paper plates, dryer sheets, trash bags, garbage bags, bin bags, bin liners, vacuum bags, mop heads, oil, tires, tyres,
   gas, amazon, costco, walmart, target, ikea, tesco, ebay, chicken, meat, turkey, rice, fruit, lettuce,
-  gun, rifle, glasses, lenses
+  mask, pads, belt, sealer, bucket, attachment, organizer, organiser, rental, gun, rifle, glasses, lenses
 `
 
 export const NOT_HOUSEWORK = [

@@ -3,7 +3,7 @@ import { list } from './lists'
 
 /** These say nothing about what the job is. */
 export const FILLERS = list(`
-  a, an, the, my, our, your, his, her, their, its, this, that, these, those, some, any, all, every,
+  a, an, the, my, our, your, his, her, their, its, this, these, those, some, any, all, every,
   each, both, other, another, more, few, couple, one, two, three, four, five, ten, fifteen, twenty,
   half, first, second, third, last, next, rest, bit, little, lot, lots, part, side, top, bottom,
   i, im, ill, ive, me, we, you, it, them, is, are, be, am, pm, was, has, have, need, needs, must,
@@ -30,7 +30,8 @@ export const LINKS = list(`
 
 /** What follows one of these is a reason, a time or a tool: "before Sam arrives". */
 export const ASIDES = list(`
-  for, before, after, with, using, at, by, so, because, while, when, until, till, if, during
+  for, before, after, with, using, at, by, so, because, while, when, until, till, if, during,
+  that, which
 `)
 
 /** These narrow a thing down and are never the thing itself. */

@@ -14,7 +14,7 @@ export const TIDYING_VERBS = groups(`
   tidy, clean up, straighten, neaten, reset, tackle, deal with, take care of, done;
   sort, organize, organise, reorganize, reorganise, organization, organisation, arrange, rearrange,
   go through, go thru, look through, clean out, clear out, purge, thin out, cull,
-  downsize, konmari, pare down;
+  downsize, weed out, in order, konmari, pare down;
   clear, clean off; declutter, unclutter, dejunk; empty, dump, unload, unstack;
   away, put back;
   toss, throw, throw out, throw away, get rid, dispose, discard, chuck, ditch
@@ -22,13 +22,14 @@ export const TIDYING_VERBS = groups(`
 
 /** These fit only the tasks whose own phrases use them: "make the bed", but not "make a table". */
 export const NARROW_VERBS = groups(`
-  take, take out, bring, carry, haul, drag, roll; put, set; get; make, remake; pick up, pick, gather, collect, round up, bag up;
+  take, take out, bring, carry, haul, drag, roll; put, set out; set; get; make, remake, make up the; pick up, pick, gather, collect, round up, bag up;
   change, replace, swap, switch, fresh; load, reload, fill, stack; run, start, turn on;
   hang, peg, rehang; dry; move, transfer; remove, lift, kill; scoop; strip; flip, rotate, turn; air; shake, beat;
   plump, fluff; open; match, pair; pack; store; treat, pretreat; steam, press;
   shampoo; trim, cut, clip; pull; blow; edge; feed; water; flatten, break down, crush;
   take down; restock, refill, top up; untangle; line up; skim; wax; detail; label; test; split, share out;
-  ready, prep, prepare; drop off; defrost, deice; shrink; salt, grit; hose, hose down
+  ready, prep, prepare; drop off; defrost, deice; shrink; salt, grit; hose, hose down;
+  put up; spray; brush, groom, comb; lay; line; spread; dig
 `)
 
 /** At the start of a title, these make it an errand, a project or desk work. */
@@ -37,10 +38,11 @@ export const OTHER_VERBS = list(`
   find, look, look for, look at, search, research, compare, choose, pick out, decide, select, new,
   call, phone, ring, text, email, message, contact, ask, tell, talk, speak, discuss, meet, visit, see,
   invite, thank, book, reserve, schedule, reschedule, cancel, confirm, renew, register, apply, sign,
+  fill out, fill in, file for, turn in, hand in, grade, mark, wrap, preheat, turn off, reply, respond,
   submit, send, ship, mail, deliver, print, scan, copy, write, draft, read, study, learn, watch, listen,
   play, practice, review, edit, update, upgrade, download, upload, create, design, plan, draw, add,
   delete, install, uninstall, reinstall, set up, configure, implement, debug, deploy, build, assemble,
-  mount, put up, put together, fix, repair, mend, service, paint, repaint, sand, seal, measure, sew,
+  mount, put together, fix, repair, mend, service, paint, repaint, sand, seal, measure, sew,
   knit, hem, alter, decorate, renovate, remodel, redo, insulate, inspect, check, charge, lock, unlock,
   close, park, drive, ride, walk, cook, bake, grill, eat, drink, wear, try on, go to, plant, leave, use
 `)
