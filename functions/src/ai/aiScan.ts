@@ -47,7 +47,7 @@ const answer = z.object({
   found: z
     .object({
       startHere: writtenText,
-      steps: z.array(writtenStep).transform((steps) => withoutRepeats(steps)),
+      steps: z.array(writtenStep).transform((steps) => withoutRepeats(steps).slice(0, MOST_STEPS)),
     })
     .nullable(),
 })

@@ -7,9 +7,12 @@ import { UnusableAnswer } from './model'
  * pass: repeated as a step, it is the model's advice.
  */
 export function checkWording(written: readonly string[], userNames: readonly string[]): void {
+  // Bleach in one step and vinegar in the next meet all the same, so the whole is read too.
+  if ([...written, written.join('. ')].some(findHazard)) {
+    throw new UnusableAnswer('The answer holds a hazard')
+  }
   const excused = userNames.filter((name) => findUnkindWording(name)).map(foldText)
   for (const text of written) {
-    if (findHazard(text)) throw new UnusableAnswer('The answer holds a hazard')
     const modelWords = excused.reduce((rest, name) => rest.replaceAll(name, 'it'), foldText(text))
     if (findUnkindWording(modelWords)) throw new UnusableAnswer('The answer is unkind')
   }

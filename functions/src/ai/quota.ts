@@ -17,10 +17,9 @@ interface Reservation {
  * abort each other under load, so this is a conditional update, retried after a random pause.
  */
 export async function takeCall(userId: string, deadline: AbortSignal): Promise<Reservation | null> {
-  const day = new Date().toISOString().slice(0, 10)
-
   for (let pause = FIRST_PAUSE_MS; ; pause = Math.min(pause * 2, LONGEST_PAUSE_MS)) {
     const snapshot = await userDocument(userId).get()
+    const day = new Date().toISOString().slice(0, 10)
     const used = (await activeUser(snapshot)).aiCalls?.[day] ?? 0
     if (used >= CALLS_PER_DAY) return null
 
