@@ -14,17 +14,16 @@ export interface Account extends Login {
   token: string
 }
 
+/** A request without its `userId`, which the caller's account supplies. */
+export type Fields<N extends FunctionName> = Omit<RequestOf<N>, 'userId'>
+
 export interface Client {
   /** Rejects with Auth's own word for what went wrong, such as EMAIL_EXISTS. */
   signUp(login: Login): Promise<Account>
   signIn(login: Login): Promise<Account>
   /** Sends any data, with or without a token. Rejects with a `code` like `functions/internal`. */
   send<N extends FunctionName>(name: N, data: unknown, token?: string): Promise<ReplyOf<N>>
-  call<N extends FunctionName>(
-    account: Account,
-    name: N,
-    fields: Omit<RequestOf<N>, 'userId'>,
-  ): Promise<ReplyOf<N>>
+  call<N extends FunctionName>(account: Account, name: N, fields: Fields<N>): Promise<ReplyOf<N>>
   /** Pushes any number of rows, and rejects if one is refused. */
   pushAll(account: Account, rows: readonly unknown[]): Promise<void>
 }

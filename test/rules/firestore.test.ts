@@ -5,7 +5,7 @@ import { afterAll, describe, expect, test } from 'vitest'
 
 const OWNED = {
   'users/owner': { isPremium: false, premiumUntil: null, sequence: 1 },
-  'users/owner/records/one': { kind: 'room', sequence: 1 },
+  'users/owner/records/one': { kind: 'room', seq: 1 },
   'users/owner/billing/subscription': { proof: 'a proof' },
 }
 const CLAIM = 'purchases/one'
@@ -36,7 +36,7 @@ const owner = project.authenticatedContext('owner').firestore()
 const others = [
   ['a stranger', project.authenticatedContext('stranger').firestore()],
   ['someone signed out', project.unauthenticatedContext().firestore()],
-]
+] as const
 
 describe('the owner', () => {
   test.each(Object.entries(OWNED))('reads %s', async (path, fields) => {
@@ -55,15 +55,15 @@ describe.each(others)('%s', (_, database) => {
     assertFails(database.collection('users/owner/records').get()))
 })
 
-describe.each([['the owner', owner], ...others])('%s', (_, database) => {
+describe.each([['the owner', owner] as const, ...others])('%s', (_, database) => {
   test('cannot read across accounts', async () => {
     await assertFails(database.collection('users').get())
     await assertFails(database.collectionGroup('records').get())
     await assertFails(database.doc(CLAIM).get())
   })
 
-  test.each(Object.keys(STORED))('cannot replace or delete %s', async (path) => {
-    await assertFails(database.doc(path).set(STORED[path]))
+  test.each(Object.entries(STORED))('cannot replace or delete %s', async (path, fields) => {
+    await assertFails(database.doc(path).set(fields))
     await assertFails(database.doc(path).delete())
   })
 

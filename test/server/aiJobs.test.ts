@@ -1,21 +1,28 @@
-import { beforeAll, describe, expect, test, vi } from 'vitest'
+import type { JobName, Model } from '@sunpatch/functions/ai/model'
+import { assert, beforeAll, describe, expect, test, vi } from 'vitest'
+import type { Fields } from '../../dev/functions/client'
+import type { Account } from '../support/accounts'
 import { makePremiumUser } from '../support/accounts'
 import { serverAnswering, serverWith } from './support/inProcess'
-import { AI_JOBS, candidate, draft, requestFor, UNAVAILABLE } from './support/requests'
+import { UNAVAILABLE } from './support/replies'
+import { AI_JOBS, candidate, draft, requestFor } from './support/requests'
 
 vi.mock('firebase-functions/logger')
 
-let user
+let user: Account
 beforeAll(async () => {
   user = await makePremiumUser()
 })
 
-const replyTo = (job, fields, answer) => serverAnswering(answer)(user, job, requestFor(job, fields))
+function replyTo<N extends JobName>(job: N, fields: Partial<Fields<N>>, answer: unknown) {
+  return serverAnswering(answer)(user, job, requestFor(job, fields))
+}
 
-async function questionFor(job, fields) {
-  const model = { answer: vi.fn() }
+async function questionFor(job: JobName, fields: object) {
+  const model = { answer: vi.fn<Model['answer']>() }
   await serverWith({ model })(user, job, requestFor(job, fields))
-  return model.answer.mock.calls[0][0]
+  assert(model.answer.mock.lastCall, 'The model was not asked')
+  return model.answer.mock.lastCall[0]
 }
 
 describe('the prompt', () => {
@@ -25,7 +32,7 @@ describe('the prompt', () => {
     ['aiBreakdown', { title: ORDER, roomName: ORDER, doneSteps: [ORDER] }],
     ['aiPlan', { rooms: [ORDER], candidates: [candidate(draft(ORDER), { roomName: ORDER })] }],
     ['aiPanic', { rooms: [ORDER], candidates: [candidate(draft(ORDER))] }],
-  ])("of %s holds the user's text as data, never as instructions", async (job, fields) => {
+  ] as const)("of %s holds the user's text as data, never as instructions", async (job, fields) => {
     const { instructions, facts } = await questionFor(job, fields)
     expect(JSON.stringify(facts)).toContain(ORDER)
     expect(instructions).not.toContain(ORDER)
@@ -56,7 +63,7 @@ describe("the user's own words", () => {
   ])('come back untouched when the model %s their steps', async (_, steps) => {
     expect(await replyTo('aiPlan', { candidates }, { steps })).toEqual({
       ok: true,
-      steps: own.map((step, place) => ({ ...step, id: candidates[place].id })),
+      steps: own.map((step, place) => ({ ...step, id: candidates[place]?.id })),
     })
   })
 
@@ -77,7 +84,9 @@ describe("the user's own words", () => {
 })
 
 describe('an answer', () => {
-  const [plates, mugs, pans] = ['plates', 'mugs', 'pans'].map((it) => draft(`Wash the ${it}`))
+  const plates = draft('Wash the plates')
+  const mugs = draft('Wash the mugs')
+  const pans = draft('Wash the pans')
 
   test('loses its stray spaces, extra fields, repeats and finished steps', async () => {
     const steps = [{ ...plates, text: '  Wash the\nplates ', note: 'Easy' }, plates, mugs, pans]
@@ -93,8 +102,23 @@ describe('an answer', () => {
 
   test("to aiPlan cannot put the model's words under the id of a user's step", async () => {
     const candidates = [candidate(mugs)]
-    const steps = [{ ...pans, id: candidates[0].id }, { number: 7 }]
+    const steps = [{ ...pans, id: candidates[0]?.id }, { number: 7 }]
     expect(await replyTo('aiPlan', { candidates }, { steps })).toEqual({ ok: true, steps: [pans] })
+  })
+
+  test.each([
+    ['Pour bleach into the bucket', 'Add a cup of vinegar to the bucket'],
+    ['Find the mouse droppings under the sink', 'Vacuum the cabinet floor'],
+    ['Gather the used needles', 'Drop them in the trash'],
+  ])('is refused when "%s" is followed by "%s"', async (...texts) => {
+    const steps = texts.map((text) => draft(text))
+    expect(await replyTo('aiBreakdown', {}, { steps })).toEqual(UNAVAILABLE)
+  })
+
+  test('to aiScan is cut to five steps', async () => {
+    const steps = Array.from({ length: 7 }, (_, shelf) => draft(`Dust shelf ${shelf}`))
+    const reply = await replyTo('aiScan', {}, { found: { startHere: 'The shelves', steps } })
+    expect(reply).toMatchObject({ found: { steps: steps.slice(0, 5) } })
   })
 
   test.each([

@@ -1,24 +1,36 @@
-import { FUNCTIONS, RECORD_SCHEMAS } from '@sunpatch/core'
+import { FUNCTIONS, RECORD_SCHEMAS, roomName } from '@sunpatch/core'
 import fc from 'fast-check'
 import { afterEach, beforeAll, expect, test } from 'vitest'
+import type { ZodType } from 'zod/v3'
+import type { Account } from '../support/accounts'
 import { call, makePremiumUser, proofOf, pushAll, send } from '../support/accounts'
 import { documentsMentioning } from '../support/firestore'
 import { roomRow, stepRow, taskRow } from '../support/rows'
-import { FUNCTION_NAMES, requestFor } from './support/requests'
+import { candidate, draft, FUNCTION_NAMES, requestFor } from './support/requests'
 
 const SEEDED = { seed: 2027, numRuns: 40 }
 
 const AWKWARD = ['', ' ', '\u200b', '\ud83e', 'a/b/c', '__proto__', 'x'.repeat(150_000)]
 const oddValue = fc.oneof(
-  fc.constantFrom(...AWKWARD, null, true, -1, 0.5, 1e308, [], {}, Array(300).fill('bending')),
+  fc.constantFrom<unknown>(
+    ...AWKWARD,
+    null,
+    true,
+    -1,
+    0.5,
+    1e308,
+    [],
+    {},
+    Array(300).fill('bending'),
+  ),
   fc.string({ unit: 'binary' }),
   fc.jsonValue({ maxDepth: 3 }),
 )
 
 /** A valid value with one part, at any depth, replaced, left out or added. */
-function damaged(value) {
-  if (typeof value !== 'object') return oddValue
-  const withPart = (key) => (part) =>
+function damaged(value: unknown): fc.Arbitrary<unknown> {
+  if (typeof value !== 'object' || value === null) return oddValue
+  const withPart = (key: string | number) => (part: unknown) =>
     Object.assign(Array.isArray(value) ? [] : {}, value, { [key]: part })
   const changed = Object.entries(value).map(([key, part]) =>
     fc.option(damaged(part), { nil: undefined }).map(withPart(key)),
@@ -27,13 +39,15 @@ function damaged(value) {
   return fc.oneof(oddValue, added, ...changed).map((sent) => JSON.parse(JSON.stringify(sent)))
 }
 
-const invalid = (schema, value) => damaged(value).filter((sent) => !schema.safeParse(sent).success)
+const invalid = (schema: ZodType, value: unknown) =>
+  damaged(value).filter((sent) => !schema.safeParse(sent).success)
 
 const room = roomRow()
 const task = taskRow(room.data.id)
 const stored = [room, task, stepRow(task.data.id)]
 
-let user, before
+let user: Account
+let before: unknown[]
 beforeAll(async () => {
   user = await makePremiumUser()
   await pushAll(user, stored)
@@ -44,7 +58,7 @@ afterEach(async () => {
 })
 
 test.each(FUNCTION_NAMES)('%s says what is wrong with a damaged request', async (name) => {
-  const requests = invalid(FUNCTIONS[name].request, requestFor(name, { userId: user.userId }))
+  const requests = invalid(FUNCTIONS[name].request, { ...requestFor(name), userId: user.userId })
   const property = fc.asyncProperty(requests, async (request) => {
     await expect(send(name, request, user.token)).rejects.toMatchObject({
       code: 'functions/invalid-argument',
@@ -75,8 +89,11 @@ test('recordPurchase believes no text that is not a whole proof', async () => {
   const texts = fc.oneof(fc.constantFrom(...AWKWARD), fc.json(), cutShort)
 
   const property = fc.asyncProperty(texts, async (text) => {
-    const reply = await call(user, 'recordPurchase', { proof: text }).catch((error) => error)
-    expect(reply.outcome ?? reply.code).toBeOneOf(['unverified', 'functions/invalid-argument'])
+    const result = await call(user, 'recordPurchase', { proof: text }).then(
+      (reply) => reply.outcome,
+      (error: { code: string }) => error.code,
+    )
+    expect(result).toBeOneOf(['unverified', 'functions/invalid-argument'])
   })
   await fc.assert(property, SEEDED)
 })
@@ -89,4 +106,34 @@ test('aiScan takes no text that is not a photo', async () => {
     })
   })
   await fc.assert(property, SEEDED)
+})
+
+test('any odd text that is allowed as a name is stored, returned and planned whole', async () => {
+  const writer = await makePremiumUser()
+  const names = fc
+    .oneof(
+      fc.constantFrom(
+        'a\u0000b',
+        '__proto__',
+        '__name__',
+        '../..',
+        '{"@type":1}',
+        '$&\\',
+        'ק\u202e',
+      ),
+      fc.string({ unit: 'binary', maxLength: 40 }),
+    )
+    .filter((name) => roomName.safeParse(name).success)
+  let cursor = 0
+
+  const property = fc.asyncProperty(names, async (name) => {
+    const row = roomRow({ name })
+    await pushAll(writer, [row])
+    expect((await call(writer, 'syncPull', { cursor: cursor++ })).rows).toEqual([row])
+
+    const candidates = [candidate(draft(name), { roomName: name })]
+    const plan = await call(writer, 'aiPlan', requestFor('aiPlan', { rooms: [name], candidates }))
+    expect(plan).toHaveProperty('steps.0.text', name)
+  })
+  await fc.assert(property, { ...SEEDED, numRuns: 20 })
 })

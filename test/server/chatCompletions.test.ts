@@ -1,17 +1,22 @@
+import type { StepDraft } from '@sunpatch/core'
 import { afterEach, beforeEach, expect, test, vi } from 'vitest'
+import type { Account } from '../support/accounts'
 import { makePremiumUser } from '../support/accounts'
 import { aiCallsOf } from '../support/firestore'
+import type { Respond } from './support/modelServer'
 import { completion, startModelServer } from './support/modelServer'
-import { AI_JOBS, draft, requestFor, UNAVAILABLE } from './support/requests'
+import { UNAVAILABLE } from './support/replies'
+import { AI_JOBS, draft, requestFor } from './support/requests'
 
 vi.mock('firebase-functions/logger')
 
 const STEPS = [draft('Stack the plates'), draft('Fill the sink'), draft('Wash the mugs', 5)]
-const answerOf = (steps) => JSON.stringify({ steps, found: { startHere: 'The sink', steps } })
+const answerOf = (steps: StepDraft[]) =>
+  JSON.stringify({ steps, found: { startHere: 'The sink', steps } })
 const GOOD = completion(answerOf(STEPS))
-const withStep = (step) => completion(answerOf([...STEPS, step]))
+const withStep = (step: StepDraft) => completion(answerOf([...STEPS, step]))
 
-let user
+let user: Account
 beforeEach(async () => {
   user = await makePremiumUser()
 })
@@ -22,12 +27,11 @@ test.each(AI_JOBS)('%s speaks the protocol, and a good reply is counted', async 
 
   const reply = await call(user, job, requestFor(job))
 
-  expect(reply.steps ?? reply.found.steps).toEqual(STEPS)
+  expect(reply).toHaveProperty(job === 'aiScan' ? 'found.steps' : 'steps', STEPS)
   expect(await aiCallsOf(user)).toBe(1)
   expect(requests).toMatchObject([{ method: 'POST', url: '/v1/chat/completions' }])
-  const [{ headers, body }] = requests
-  expect(headers.authorization).toBeUndefined()
-  expect(body).toEqual({
+  expect(requests[0]?.headers).not.toHaveProperty('authorization')
+  expect(requests[0]?.body).toEqual({
     model: 'test-model',
     messages: [
       { role: 'system', content: expect.stringContaining('"visualImpact"') },
@@ -40,7 +44,7 @@ test.each(AI_JOBS)('%s speaks the protocol, and a good reply is counted', async 
       json_schema: { name: job, schema: expect.objectContaining({ type: 'object' }) },
     },
   })
-  expect(JSON.stringify(body.response_format)).not.toMatch(/"(\$ref|pattern|format|uniqueItems)"/)
+  expect(JSON.stringify(requests)).not.toMatch(/"(\$ref|pattern|format|uniqueItems)"/)
   expect(JSON.stringify(requests)).not.toContain(user.userId)
 })
 
@@ -57,13 +61,13 @@ test('a photo is sent as a data URL', async () => {
   const { call, requests } = await startModelServer((response) => response.end(GOOD))
   const request = requestFor('aiScan')
   await call(user, 'aiScan', request)
-  expect(requests[0].body.messages[1].content).toContainEqual({
+  expect(requests[0]?.body).toHaveProperty('messages.1.content.0', {
     type: 'image_url',
     image_url: { url: `data:image/jpeg;base64,${request.photo}` },
   })
 })
 
-test.each([
+test.each<[string, Respond]>([
   ['429', (response) => response.writeHead(429).end(GOOD)],
   ['500', (response) => response.writeHead(500).end(GOOD)],
   ['a dropped connection', (response) => response.destroy()],

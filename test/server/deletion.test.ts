@@ -1,11 +1,13 @@
 import { getAuth } from 'firebase-admin/auth'
 import { getFirestore } from 'firebase-admin/firestore'
 import { afterEach, expect, test, vi } from 'vitest'
+import type { Account } from '../support/accounts'
 import { call, makePremiumUser, makeUser, proofOf, pushAll, signIn } from '../support/accounts'
 import { documentsMentioning, serverRecords } from '../support/firestore'
 import { roomRow } from '../support/rows'
 import { serverWith } from './support/inProcess'
-import { FUNCTION_NAMES, requestFor, UNAVAILABLE } from './support/requests'
+import { UNAVAILABLE } from './support/replies'
+import { FUNCTION_NAMES, requestFor } from './support/requests'
 
 vi.mock('firebase-functions/logger')
 afterEach(() => vi.restoreAllMocks())
@@ -16,12 +18,12 @@ async function makeSettledUser() {
   return user
 }
 
-async function expectNoTraceOf(user) {
+async function expectNoTraceOf(user: Account) {
   expect(await documentsMentioning(user.userId)).toEqual([])
   await expect(signIn(user)).rejects.toThrow('EMAIL_NOT_FOUND')
 }
 
-async function expectOtherCallsRefused(user) {
+async function expectOtherCallsRefused(user: Account) {
   for (const name of FUNCTION_NAMES.filter((name) => name !== 'deleteAccount')) {
     await expect(call(user, name, requestFor(name)), name).rejects.toMatchObject({
       code: 'functions/failed-precondition',
@@ -49,11 +51,11 @@ test('an account that stored nothing can be deleted, twice', async () => {
 })
 
 test.each([
-  ['the records', getFirestore, 'recursiveDelete'],
-  ['the sign-in', getAuth, 'deleteUser'],
-])('a deletion cut short at %s keeps calls out until it is retried', async (_, service, step) => {
+  ['the records', () => vi.spyOn(getFirestore(), 'recursiveDelete')],
+  ['the sign-in', () => vi.spyOn(getAuth(), 'deleteUser')],
+])('a deletion cut short at %s keeps calls out until it is retried', async (_, spyOnStep) => {
   const user = await makeSettledUser()
-  vi.spyOn(service(), step).mockRejectedValueOnce(new Error('Cut short'))
+  spyOnStep().mockRejectedValueOnce(new Error('Cut short'))
   await expect(serverWith()(user, 'deleteAccount')).rejects.toThrow('Cut short')
 
   await expectOtherCallsRefused(user)
@@ -68,8 +70,8 @@ test('a device that pushes all through the deletion leaves nothing', async () =>
   let deleted = false
   const deletion = inProcess(user, 'deleteAccount').finally(() => (deleted = true))
   while (!deleted) {
-    await inProcess(user, 'syncPush', requestFor('syncPush')).catch((error) =>
-      expect(error.code).toBe('failed-precondition'),
+    await inProcess(user, 'syncPush', requestFor('syncPush')).catch((error: unknown) =>
+      expect(error).toHaveProperty('code', 'failed-precondition'),
     )
   }
   await deletion

@@ -1,15 +1,17 @@
 import { randomUUID } from 'node:crypto'
 import { subscriptionOf } from '@sunpatch/functions/documents'
 import { describe, expect, test, vi } from 'vitest'
+import type { Account } from '../support/accounts'
 import { call, grantPremium, makePremiumUser, makeUser, proofOf } from '../support/accounts'
 import { userDocumentOf } from '../support/firestore'
 import { serverWith } from './support/inProcess'
-import { DAY_MS, requestFor, UNAVAILABLE } from './support/requests'
+import { UNAVAILABLE } from './support/replies'
+import { DAY_MS, requestFor } from './support/requests'
 
 vi.mock('firebase-functions/logger')
 
-const daysAgo = (days) => Date.now() - days * DAY_MS
-const entitlementOf = async (user) => (await call(user, 'getEntitlement', {})).entitlement
+const daysAgo = (days: number) => Date.now() - days * DAY_MS
+const entitlementOf = async (user: Account) => (await call(user, 'getEntitlement', {})).entitlement
 const storeIsDown = { verifier: { verify: () => Promise.reject(new Error('No connection')) } }
 
 /** Bought ten days ago, and last checked during the trial. */
@@ -32,7 +34,7 @@ test.each([
   ['monthly', 8, 37, false],
   ['monthly', 40, 67, false],
   ['annual', 8, 372, false],
-])('%s, bought %i days ago, runs to day %i', async (productId, age, lastDay, inTrial) => {
+] as const)('%s, bought %i days ago, runs to day %i', async (productId, age, lastDay, inTrial) => {
   const purchasedAt = daysAgo(age)
   const expiresAt = purchasedAt + lastDay * DAY_MS
   const user = await makePremiumUser({ productId, purchasedAt })
@@ -76,7 +78,7 @@ describe('at expiry', () => {
   test.each([
     ['getEntitlement', { entitlement: { inTrial: false } }],
     ['aiPlan', { ok: true }],
-  ])('%s finds the renewal and stores it', async (name, reply) => {
+  ] as const)('%s finds the renewal and stores it', async (name, reply) => {
     const user = await makeUserPastTrial()
     expect(await call(user, name, requestFor(name))).toMatchObject(reply)
     const stored = await subscriptionOf(user.userId).get()
@@ -87,7 +89,7 @@ describe('at expiry', () => {
     const user = await makeUserPastTrial()
     const server = serverWith({ verifier: { verify: async () => null } })
     const { entitlement, serverTime } = await server(user, 'getEntitlement')
-    expect(entitlement.expiresAt).toBeLessThan(serverTime)
+    expect(entitlement?.expiresAt).toBeLessThan(serverTime)
     expect(await userDocumentOf(user)).toMatchObject({ isPremium: false })
   })
 

@@ -4,20 +4,22 @@ import { PHOTO_BYTES_LIMIT } from '@sunpatch/core'
 import { warn } from 'firebase-functions/logger'
 import { beforeEach, expect, test, vi } from 'vitest'
 import { chosenStack, TEST_OFFSET } from '../../dev/scripts/lib/stack'
+import type { Account } from '../support/accounts'
 import { call, makePremiumUser } from '../support/accounts'
 import { documentsMentioning, switchModelFor, userDocumentOf } from '../support/firestore'
 import { completion, startModelServer } from './support/modelServer'
-import { photoOf, UNAVAILABLE } from './support/requests'
+import { UNAVAILABLE } from './support/replies'
+import { photoOf } from './support/requests'
 
 vi.mock('firebase-functions/logger')
 
-let user
+let user: Account
 beforeEach(async () => {
   user = await makePremiumUser()
   vi.clearAllMocks()
 })
 
-const scan = (photo, server = call) => server(user, 'aiScan', { avoid: [], photo })
+const scan = (photo: string, server = call) => server(user, 'aiScan', { avoid: [], photo })
 
 function emulatorLogs() {
   const { buildDir } = chosenStack(TEST_OFFSET)
@@ -61,7 +63,7 @@ test('no byte of a photo is in Firestore or a log, whether the scan works or not
   }
 })
 
-test.each([
+test.each<[string, number, (photo: string) => string, string]>([
   ['an error', 400, (photo) => photo, 'The model server replied 400'],
   ['a body that is not JSON', 200, (photo) => photo, 'SyntaxError'],
   ['its answer', 200, (photo) => completion(JSON.stringify({ found: photo })), 'ZodError'],
@@ -69,5 +71,7 @@ test.each([
   const photo = photoOf()
   const server = await startModelServer((response) => response.writeHead(status).end(echo(photo)))
   expect(await scan(photo, server.call)).toEqual(UNAVAILABLE)
-  expect(warn.mock.calls).toEqual([['An AI job gave no answer', { job: 'aiScan', cause }]])
+  expect(vi.mocked(warn).mock.calls).toEqual([
+    ['An AI job gave no answer', { job: 'aiScan', cause }],
+  ])
 })

@@ -1,9 +1,11 @@
 import { describe, expect, test, vi } from 'vitest'
+import type { Account } from '../support/accounts'
 import { call, makePremiumUser, makeUser, proofOf } from '../support/accounts'
 import { aiCallsOf, userDocumentOf } from '../support/firestore'
 import { roomRow } from '../support/rows'
 import { callerOf, serverWith } from './support/inProcess'
-import { AI_JOBS, DAY_MS, requestFor, UNAVAILABLE } from './support/requests'
+import { UNAVAILABLE } from './support/replies'
+import { AI_JOBS, DAY_MS, requestFor } from './support/requests'
 
 const NOT_PREMIUM = { ok: false, reason: 'notPremium' }
 const FORGED = { productId: 'annual', originalTransactionId: '1', expiresAt: 4e12, inTrial: false }
@@ -11,7 +13,7 @@ const FORGED = { productId: 'annual', originalTransactionId: '1', expiresAt: 4e1
 vi.stubEnv('AI_BASE_URL', undefined)
 const release = callerOf(await import('@sunpatch/functions'))
 
-async function expectFree(user) {
+async function expectFree(user: Account) {
   expect((await call(user, 'getEntitlement', {})).entitlement).toBeNull()
   expect((await userDocumentOf(user))?.isPremium).toBeFalsy()
   expect(await call(user, 'aiPlan', requestFor('aiPlan'))).toEqual(NOT_PREMIUM)

@@ -1,10 +1,14 @@
-import { ENERGIES, PANIC_MINUTES, PLAN_MINUTES } from '@sunpatch/core'
+import type { ReplyOf } from '@sunpatch/core'
+import { ENERGIES, PANIC_MINUTES, PLAN_MINUTES, totalMinutes } from '@sunpatch/core'
+import type { JobName } from '@sunpatch/functions/ai/model'
 import { userDocument } from '@sunpatch/functions/documents'
 import fc from 'fast-check'
 import { expect, test, vi } from 'vitest'
+import type { Fields } from '../../dev/functions/client'
 import { makePremiumUser } from '../support/accounts'
 import { serverAnswering } from './support/inProcess'
-import { candidate, requestFor, UNAVAILABLE } from './support/requests'
+import { stepsOf, UNAVAILABLE } from './support/replies'
+import { candidate, requestFor } from './support/requests'
 
 vi.mock('firebase-functions/logger')
 
@@ -24,23 +28,26 @@ const candidates = fc.array(
   { maxLength: 25, size: 'max' },
 )
 
-const answersOf = (entry) =>
+const answersOf = (entry: fc.Arbitrary<unknown>) =>
   fc.oneof(
     { weight: 9, arbitrary: fc.record({ steps: fc.array(entry, { maxLength: 40, size: 'max' }) }) },
     { weight: 1, arbitrary: fc.jsonValue() },
   )
 
-const minutesOf = (steps) => steps.reduce((sum, { minutes }) => sum + minutes, 0)
-
 /** Every reply is a refusal or passes `check`, and most are not refusals. */
-async function holdsForAnyAnswer(job, requests, answers, check) {
+async function holdsForAnyAnswer<N extends JobName, Asked extends Partial<Fields<N>>>(
+  job: N,
+  requests: fc.Arbitrary<Asked>,
+  answers: fc.Arbitrary<unknown>,
+  check: (reply: ReplyOf<N>, asked: Asked) => void,
+) {
   const user = await makePremiumUser()
   let answered = 0
   const property = fc.asyncProperty(requests, answers, async (fields, answer) => {
     const reply = await serverAnswering(answer)(user, job, requestFor(job, fields))
     if (!reply.ok) return void expect(reply).toEqual(UNAVAILABLE)
     if (++answered % 50 === 0) await userDocument(user.userId).update({ aiCalls: {} })
-    check(reply.steps, fields)
+    check(reply, fields)
   })
   await fc.assert(property, { seed: 2027, numRuns: RUNS })
   expect(answered).toBeGreaterThan(RUNS / 2)
@@ -52,13 +59,14 @@ test('a plan fits the energy and the time, whatever the model answers', async ()
     minutes: fc.constantFrom(...PLAN_MINUTES),
     candidates,
   })
-  await holdsForAnyAnswer('aiPlan', requests, answersOf(fc.oneof(pick, step)), (steps, asked) => {
-    expect(minutesOf(steps)).toBeLessThanOrEqual(asked.minutes)
+  await holdsForAnyAnswer('aiPlan', requests, answersOf(fc.oneof(pick, step)), (reply, asked) => {
+    const steps = stepsOf(reply)
+    expect(totalMinutes(steps)).toBeLessThanOrEqual(asked.minutes)
     for (const { minutes } of steps) expect(minutes).toBeLessThanOrEqual(LONGEST_STEP[asked.energy])
     if (asked.energy === 'low') expect(steps.length).toBeLessThanOrEqual(3)
 
     const picked = steps.filter(({ id }) => id)
-    const own = picked.map(({ id }) => asked.candidates.find((offered) => offered.id === id))
+    const own = picked.flatMap(({ id }) => asked.candidates.filter((offered) => offered.id === id))
     expect(own).toMatchObject(picked)
     expect(new Set(own).size).toBe(own.length)
     for (const taskId of TASK_IDS) {
@@ -70,8 +78,9 @@ test('a plan fits the energy and the time, whatever the model answers', async ()
 
 test('a panic list fits the timer in impact order, whatever the model answers', async () => {
   const requests = fc.record({ minutes: fc.constantFrom(...PANIC_MINUTES), candidates })
-  await holdsForAnyAnswer('aiPanic', requests, answersOf(step), (steps, asked) => {
-    expect(minutesOf(steps)).toBeLessThanOrEqual(asked.minutes)
+  await holdsForAnyAnswer('aiPanic', requests, answersOf(step), (reply, asked) => {
+    const steps = stepsOf(reply)
+    expect(totalMinutes(steps)).toBeLessThanOrEqual(asked.minutes)
     expect(steps).toEqual(
       steps.toSorted((a, b) => b.visualImpact - a.visualImpact || a.minutes - b.minutes),
     )

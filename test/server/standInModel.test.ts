@@ -1,38 +1,50 @@
+import type { Demand, StepDraft } from '@sunpatch/core'
 import { DEMANDS, LIBRARY, MICRO_TASKS, QUICK_WINS, totalMinutes } from '@sunpatch/core'
-import { beforeAll, expect, test } from 'vitest'
+import type { JobName } from '@sunpatch/functions/ai/model'
+import { assert, beforeAll, expect, test } from 'vitest'
+import type { Fields } from '../../dev/functions/client'
+import type { Account } from '../support/accounts'
 import { call, makePremiumUser } from '../support/accounts'
+import { stepsOf } from './support/replies'
 import { AI_JOBS, photoOf, requestFor } from './support/requests'
 
-let user
+let user: Account
 beforeAll(async () => {
   user = await makePremiumUser()
 })
 
-const ask = (job, fields) => call(user, job, requestFor(job, fields))
-const textsOf = (steps) => steps.map(({ text }) => text)
+function ask<N extends JobName>(job: N, fields: Partial<Fields<N>>) {
+  return call(user, job, requestFor(job, fields))
+}
+
+const textsOf = (steps: readonly StepDraft[]) => steps.map(({ text }) => text)
 
 test('a known chore is broken into the steps that are left of it', async () => {
-  const [{ title, steps }] = LIBRARY
-  const [first, ...rest] = textsOf(steps)
-  expect(textsOf((await ask('aiBreakdown', { title, doneSteps: [first] })).steps)).toEqual(rest)
-  expect((await ask('aiBreakdown', { title, doneSteps: textsOf(steps) })).steps).toHaveLength(1)
+  const [chore] = LIBRARY
+  assert(chore)
+  const texts = textsOf(chore.steps)
+  const leftAfter = async (doneSteps: string[]) =>
+    textsOf(stepsOf(await ask('aiBreakdown', { title: chore.title, doneSteps })))
+
+  expect(await leftAfter(texts.slice(0, 1))).toEqual(texts.slice(1))
+  expect(await leftAfter(texts)).toHaveLength(1)
 })
 
 test("a plan begins with the user's step and adds new ones", async () => {
   const { candidates } = requestFor('aiPlan')
-  const { steps } = await ask('aiPlan', { energy: 'low', candidates })
-  expect(steps.map(({ id }) => id)).toEqual([candidates[0].id, undefined, undefined])
+  const steps = stepsOf(await ask('aiPlan', { energy: 'low', candidates }))
+  expect(steps.map(({ id }) => id)).toEqual([candidates[0]?.id, undefined, undefined])
 })
 
 test('a panic list for an empty account fills most of an hour', async () => {
-  const { steps } = await ask('aiPanic', { minutes: 60, rooms: [], candidates: [] })
+  const steps = stepsOf(await ask('aiPanic', { minutes: 60, rooms: [], candidates: [] }))
   expect(totalMinutes(steps)).toBeGreaterThan(50)
 })
 
 test('what the user avoids is left out', async () => {
   const bending = [...QUICK_WINS, ...MICRO_TASKS].filter((step) => step.demands.includes('bending'))
-  const bendsIn = async (avoid) => {
-    const { steps } = await ask('aiPanic', { minutes: 60, avoid })
+  const bendsIn = async (avoid: Demand[]) => {
+    const steps = stepsOf(await ask('aiPanic', { minutes: 60, avoid }))
     return steps.some(({ text }) => textsOf(bending).includes(text))
   }
   expect(await bendsIn([])).toBe(true)
@@ -40,7 +52,7 @@ test('what the user avoids is left out', async () => {
 })
 
 test.each(AI_JOBS)('%s has an answer for someone who avoids everything', async (job) => {
-  expect(await ask(job, { avoid: DEMANDS })).toMatchObject({ ok: true })
+  expect(await ask(job, { avoid: [...DEMANDS] })).toMatchObject({ ok: true })
 })
 
 test('a near-blank photo shows no room', async () => {

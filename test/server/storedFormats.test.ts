@@ -4,7 +4,9 @@
  */
 import { readdirSync, readFileSync } from 'node:fs'
 import path from 'node:path'
+import type { StoredRow } from '@sunpatch/core'
 import { RECORD_SCHEMAS } from '@sunpatch/core'
+import type { Subscription } from '@sunpatch/functions/documents'
 import { getFirestore } from 'firebase-admin/firestore'
 import { afterEach, beforeEach, describe, expect, test } from 'vitest'
 import { makeUser } from '../support/accounts'
@@ -16,9 +18,11 @@ const FOLDER = path.join(import.meta.dirname, 'fixtures')
 const call = serverWith()
 
 const fixtures = readdirSync(FOLDER).map((file) => {
-  const documents = JSON.parse(readFileSync(path.join(FOLDER, file), 'utf8'))
+  const documents: Record<string, object> = JSON.parse(
+    readFileSync(path.join(FOLDER, file), 'utf8'),
+  )
   const rows = Object.values(documents)
-    .filter((fields) => 'seq' in fields)
+    .filter((fields): fields is StoredRow => 'seq' in fields)
     .sort((a, b) => a.seq - b.seq)
     .map(({ seq, ...row }) => row)
   return { userId: path.basename(file, '.json'), documents, rows }
@@ -31,7 +35,7 @@ test('the fixtures hold every kind of record', () => {
 
 describe.each(fixtures)('$userId', ({ userId, documents, rows }) => {
   const user = { userId }
-  const { entitlement, proof } = documents[`users/${userId}/billing/subscription`]
+  const { entitlement, proof } = documents[`users/${userId}/billing/subscription`] as Subscription
 
   beforeEach(async () => {
     for (const [at, fields] of Object.entries(documents)) await getFirestore().doc(at).set(fields)

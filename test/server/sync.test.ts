@@ -1,6 +1,7 @@
 import { PULL_LIMIT, PUSH_LIMIT } from '@sunpatch/core'
 import { Firestore, Query } from 'firebase-admin/firestore'
 import { afterEach, expect, test, vi } from 'vitest'
+import type { Account } from '../support/accounts'
 import { call, makeUser, pushAll } from '../support/accounts'
 import { serverRecords, userDocumentOf } from '../support/firestore'
 import { roomRow, stepRow, taskRow } from '../support/rows'
@@ -8,13 +9,13 @@ import { serverWith } from './support/inProcess'
 
 afterEach(() => vi.restoreAllMocks())
 
-async function push(user, ...rows) {
+async function push(user: Account, ...rows: unknown[]) {
   const { results } = await call(user, 'syncPush', { rows })
   return results.map(({ outcome }) => outcome)
 }
 
-const pull = (user, cursor = 0) => call(user, 'syncPull', { cursor })
-const rooms = (length) => Array.from({ length }, () => roomRow())
+const pull = (user: Account, cursor = 0) => call(user, 'syncPull', { cursor })
+const rooms = (length: number) => Array.from({ length }, () => roomRow())
 
 test('what is pushed is pulled, stamps unchanged', async () => {
   const user = await makeUser()
@@ -98,7 +99,7 @@ test('pulls page through everything, with a record edited between pages', async 
   const first = await pull(user)
   expect(first).toMatchObject({ rows: rows.slice(0, PULL_LIMIT), more: true })
 
-  const edited = roomRow({ ...rows[0].data, name: 'Galley' }, 2)
+  const edited = roomRow({ ...rows[0]?.data, name: 'Galley' }, 2)
   await push(user, edited)
   const rest = [...rows.slice(PULL_LIMIT), edited]
   expect(await pull(user, first.cursor)).toMatchObject({ rows: rest, more: false })

@@ -6,6 +6,8 @@ import type { DevPurchase } from '../../dev/functions/devStoreVerifier'
 import { writeProof } from '../../dev/functions/devStoreVerifier'
 import { chosenStack, TEST_OFFSET } from '../../dev/scripts/lib/stack'
 
+export type { Account }
+
 const client = clientFor(chosenStack(TEST_OFFSET).ports)
 
 export const { signIn, send, call, pushAll } = client

@@ -8,7 +8,7 @@ import { switchModel } from '../../dev/functions/modelSwitch'
 import { LOOPBACK, PROJECT_ID } from '../../dev/ports'
 import { chosenStack, TEST_OFFSET } from '../../dev/scripts/lib/stack'
 
-type User = Pick<Account, 'userId'>
+export type User = Pick<Account, 'userId'>
 
 const stack = chosenStack(TEST_OFFSET)
 connectAdmin(stack)
@@ -24,7 +24,8 @@ export async function userDocumentOf({ userId }: User) {
 }
 
 export async function aiCallsOf(user: User) {
-  return Math.max(0, ...Object.values((await userDocumentOf(user))?.aiCalls ?? {}))
+  const byDay = (await userDocumentOf(user))?.aiCalls ?? {}
+  return Object.values(byDay).reduce((sum, calls) => sum + calls, 0)
 }
 
 /** Other users' calls are answered as before, so tests can run side by side. */

@@ -9,7 +9,7 @@ function row<Kind extends string, Fields>(kind: Kind, fields: Fields, stamp: num
 }
 
 export function roomRow(fields: Partial<Room> = {}, stamp = 1) {
-  return row('room', { name: 'Kitchen', kind: 'kitchen', ...fields }, stamp)
+  return row('room', { name: 'Kitchen', kind: 'kitchen' as const, ...fields }, stamp)
 }
 
 export function taskRow(roomId: string, fields: Partial<Task> = {}, stamp = 1) {

@@ -1,17 +1,18 @@
 /** A valid request for each function, without its `userId`, and the parts to make others from. */
 import { randomBytes, randomUUID } from 'node:crypto'
+import type { Candidate, FunctionName, StepDraft } from '@sunpatch/core'
+import type { JobName } from '@sunpatch/functions/ai/model'
+import type { Fields } from '../../../dev/functions/client'
 import { proofOf } from '../../support/accounts'
 import { roomRow } from '../../support/rows'
 
 export const DAY_MS = 86_400_000
 
-export const UNAVAILABLE = { ok: false, reason: 'unavailable' }
-
-export function draft(text, minutes = 2, visualImpact = 3) {
+export function draft(text: string, minutes = 2, visualImpact = 3): StepDraft {
   return { text, minutes, visualImpact }
 }
 
-export function candidate(step, fields = {}) {
+export function candidate(step: StepDraft, fields: Partial<Candidate> = {}): Candidate {
   return {
     ...step,
     id: randomUUID(),
@@ -35,7 +36,7 @@ const aboutHome = () => ({
   candidates: [candidate(draft('Rinse the blue teapot'))],
 })
 
-const REQUESTS = {
+const REQUESTS: { [N in FunctionName]: () => Fields<N> } = {
   syncPush: () => ({ rows: [roomRow()] }),
   syncPull: () => ({ cursor: 0 }),
   getEntitlement: () => ({}),
@@ -53,9 +54,12 @@ const REQUESTS = {
   aiScan: () => ({ avoid: [], photo: photoOf() }),
 }
 
-export const FUNCTION_NAMES = Object.keys(REQUESTS)
-export const AI_JOBS = FUNCTION_NAMES.filter((name) => name.startsWith('ai'))
+export const FUNCTION_NAMES = Object.keys(REQUESTS) as FunctionName[]
+export const AI_JOBS = FUNCTION_NAMES.filter((name): name is JobName => name.startsWith('ai'))
 
-export function requestFor(name, fields = {}) {
+export function requestFor<N extends FunctionName>(
+  name: N,
+  fields: Partial<Fields<N>> = {},
+): Fields<N> {
   return { ...REQUESTS[name](), ...fields }
 }
