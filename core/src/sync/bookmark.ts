@@ -23,7 +23,8 @@ const START: Bookmark = { cursor: 0, offset: null, syncedAt: null, setAside: 0, 
 /** A value newly set aside may have held pulled records, so the pull starts over. */
 export function bookmarkOf({ values, folder }: LocalStore): Bookmark {
   const stored = schema.safeParse(values.get(NAME) ?? START).data ?? START
-  const setAside = folder.setAside.length
+  // Shelves that are still packed may turn out to be the ones that were counted before.
+  const setAside = Math.max(folder.setAside.length, folder.packed.size > 0 ? stored.setAside : 0)
   return stored.setAside === setAside ? stored : { ...START, offset: stored.offset, setAside }
 }
 

@@ -67,12 +67,12 @@ export async function pullNextPage(
   const { store, owner: userId } = replica
   const { cursor } = bookmarkOf(store)
   const page = await timed(device, store, () => call('syncPull', { userId, cursor }))
-  const bookmark = bookmarkOf(store)
-  // Storage was read again meanwhile, and this page does not follow on from what it holds.
-  if (bookmark.cursor !== cursor) return true
-
   const rows = page.rows.map(checkRow).flatMap((check) => (check.ok ? check.value : []))
   const winners = rows.filter((row) => store.table.isNews(row))
+  const bookmark = bookmarkOf(store)
+  // Storage was read again or found damaged, and this page does not follow on from what it holds.
+  if (bookmark.cursor !== cursor) return true
+
   store.putByShelf(winners, 'synced')
   moveBookmark(store, {
     cursor: page.cursor,

@@ -2,11 +2,13 @@
  * What storage holds under one prefix. Records fill shelves in the order they arrive and stay
  * there, so a save costs the same at any size, and a first pull writes each shelf about once.
  */
+import type { RecordKind } from '../domain/records'
+import type { Day } from '../domain/values'
 import type { KeyValueStore } from '../ports/storage'
-import { decode, encodeNamed, encodeShelf, type Entry, type Named } from './format'
+import { decode, encodeNamed, encodeShelf, peekLastDay, SHELF_SIZE } from './format'
+import type { Entry, Named } from './format'
 import { numbersUnder } from './keys'
-
-const SHELF_SIZE = 50
+import { isHistory } from './rows'
 
 export type Save = Entry | Named
 
@@ -20,10 +22,13 @@ export class Folder {
   readonly setAside: string[] = []
   /** By key number, as last read or written. */
   readonly shelves = new Map<number, Entry[]>()
+  /** Shelves of history that are still text, each with its latest day. */
+  readonly packed = new Map<number, Day>()
   readonly named = new Map<string, { number: number; value: unknown }>()
   private readonly texts = new Map<number, string>()
   private nextNumber = 0
-  private lastShelf = { number: 0, size: SHELF_SIZE }
+  /** The shelf that is being filled with history (true), and the one for the rest. */
+  private readonly filling = new Map<boolean, { number: number; size: number }>()
 
   constructor(
     private readonly storage: KeyValueStore,
@@ -35,20 +40,29 @@ export class Folder {
     if (numbers.length === 0) return this
     const texts = new Map(await this.storage.multiGet(numbers.map((n) => this.prefix + n)))
     for (const number of numbers) {
-      const text = texts.get(this.prefix + number)
-      const content = decode(text ?? '', number)
-      this.nextNumber = number + 1
-      if (!text || !content) {
-        this.setAside.push(this.prefix + number)
-        continue
-      }
+      const text = texts.get(this.prefix + number) ?? ''
       this.texts.set(number, text)
-      if (Array.isArray(content)) {
-        this.shelves.set(number, content)
-        this.lastShelf = { number, size: content.length }
-      } else this.named.set(content.name, { number, value: content.value })
+      this.nextNumber = number + 1
+      const lastDay = peekLastDay(text)
+      if (lastDay) this.packed.set(number, lastDay)
+      else this.decodeValue(number)
+    }
+    for (const [number, { 0: first, length: size }] of this.shelves) {
+      if (first) this.filling.set(isHistory(first.kind), { number, size })
     }
     return this
+  }
+
+  /** Decodes the packed shelves that reach the day `from`, or the first `limit` of them. */
+  unpack(from: Day = '', limit = Infinity): Entry[][] {
+    const shelves: Entry[][] = []
+    for (const [number, lastDay] of this.packed) {
+      if (lastDay < from) continue
+      this.packed.delete(number)
+      this.decodeValue(number)
+      if (shelves.push(this.shelves.get(number) ?? []) === limit) break
+    }
+    return shelves
   }
 
   /** Whether a value that was stored has gone, as when a browser's site data is cleared. */
@@ -57,10 +71,12 @@ export class Folder {
   }
 
   /** Reserves room for a new record, and gives the shelf's number. */
-  reserve(): number {
-    if (this.lastShelf.size >= SHELF_SIZE) this.lastShelf = { number: this.nextNumber++, size: 0 }
-    this.lastShelf.size += 1
-    return this.lastShelf.number
+  reserve(kind: RecordKind): number {
+    const last = this.filling.get(isHistory(kind))
+    const shelf = last && last.size < SHELF_SIZE ? last : { number: this.nextNumber++, size: 0 }
+    this.filling.set(isHistory(kind), shelf)
+    shelf.size += 1
+    return shelf.number
   }
 
   /**
@@ -74,6 +90,16 @@ export class Folder {
     await this.storage.setItem(this.prefix + number, text)
     this.texts.set(number, text)
     return true
+  }
+
+  private decodeValue(number: number): void {
+    const content = decode(this.texts.get(number) ?? '', number)
+    if (Array.isArray(content)) this.shelves.set(number, content)
+    else if (content) this.named.set(content.name, { number, value: content.value })
+    else {
+      this.texts.delete(number)
+      this.setAside.push(this.prefix + number)
+    }
   }
 
   private merge(saves: readonly Save[]): { number: number; text: string } {

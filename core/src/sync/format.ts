@@ -1,12 +1,17 @@
 /** The text of a stored value: a shelf of records, or one named value. */
 import { z } from 'zod/v3'
 import { RECORD_SCHEMAS, type Change, type Row } from '../domain/records'
-import { RECORD_KINDS } from './rows'
+import type { Day } from '../domain/values'
+import { isHistory, RECORD_KINDS } from './rows'
+
+export const SHELF_SIZE = 50
 
 const FORMAT = 1
 const STATES = ['synced', 'waiting', 'refused'] as const
 /** A stored row starts with its shape's index, its stamp, its tie and its state's index. */
 const HEAD = 4
+const UNTIL = /^,"until":"(\d{4}-\d\d-\d\d)"}$/
+const UNTIL_LENGTH = ',"until":"0000-00-00"}'.length
 
 export type EntryState = (typeof STATES)[number]
 
@@ -48,6 +53,22 @@ export function encodeNamed({ name, value }: Named): string {
   return JSON.stringify({ format: FORMAT, name, value })
 }
 
+/** The latest day on a shelf that is full of synced history. Other shelves have none. */
+function lastDayOn(entries: readonly Entry[]): Day | undefined {
+  if (entries.length < SHELF_SIZE) return undefined
+  let last = ''
+  for (const { kind, data, state } of entries) {
+    if (state !== 'synced' || !isHistory(kind) || !('date' in data)) return undefined
+    if (data.date > last) last = data.date
+  }
+  return last
+}
+
+/** Reads that day without parsing the shelf. It comes last, so a text cut short has none. */
+export function peekLastDay(text: string): Day | undefined {
+  return UNTIL.exec(text.slice(-UNTIL_LENGTH))?.[1]
+}
+
 export function encodeShelf(entries: readonly Entry[]): string {
   const shapes: Shape[] = []
   const rows = entries.map((entry) => {
@@ -59,7 +80,7 @@ export function encodeShelf(entries: readonly Entry[]): string {
     const head: unknown[] = [index, entry.stamp, entry.tie, STATES.indexOf(entry.state)]
     return head.concat(Object.values(entry.data))
   })
-  return JSON.stringify({ format: FORMAT, shapes, rows })
+  return JSON.stringify({ format: FORMAT, shapes, rows, until: lastDayOn(entries) })
 }
 
 /** Records were fully checked on their way in, so a launch pays only for a check of their outline. */

@@ -4,9 +4,13 @@ import { Folder, type Save } from './folder'
 import type { Entry, EntryState } from './format'
 import { prefixOf } from './keys'
 import { RecordTable } from './recordTable'
-import { isSameJson } from './rows'
+import { isHistory, isSameJson } from './rows'
 import { SaveQueue } from './saveQueue'
 import type { Device } from './types'
+
+/** Old history is decoded once the first screen is up, in slices that do not hold up a tap. */
+const UNPACKING = { firstAfterMs: 300, thenEveryMs: 10, shelves: 8 }
+const NOT_SHELVED = 2 ** 32
 
 export class LocalStore {
   table = new RecordTable()
@@ -32,7 +36,7 @@ export class LocalStore {
     if (this.closed) return
     const previous = this.table.find(row)
     const data = previous && isSameJson(previous.data, row.data) ? previous.data : row.data
-    const shelf = previous?.shelf ?? this.folder.reserve()
+    const shelf = previous?.shelf ?? this.folder.reserve(row.kind)
     const entry = { kind: row.kind, data, stamp: row.stamp, tie: row.tie, state, shelf } as Entry
     this.table.put(entry)
     this.queue.add(entry)
@@ -40,8 +44,10 @@ export class LocalStore {
 
   /** For rows whose order does not matter: each shelf is then written once. */
   putByShelf(rows: readonly Row[], state: EntryState): void {
+    const shelfOf = (row: Row): number =>
+      this.table.find(row)?.shelf ?? NOT_SHELVED + Number(isHistory(row.kind))
     rows
-      .map((row) => ({ row, shelf: this.table.find(row)?.shelf ?? Number.MAX_SAFE_INTEGER }))
+      .map((row) => ({ row, shelf: shelfOf(row) }))
       .sort((a, b) => a.shelf - b.shelf)
       .forEach(({ row }) => this.put(row, state))
   }
@@ -77,12 +83,23 @@ export class LocalStore {
     // A queued cursor would vouch for records that storage no longer holds.
     const dropValues = this.folder.isMissingFrom(folder)
     this.folder = folder
-    this.table = new RecordTable(folder.shelves.values())
+    this.table = new RecordTable(folder)
     this.values = new Map(Array.from(folder.named, ([name, { value }]) => [name, value]))
     for (const save of this.queue.takeAll()) {
       if ('shelf' in save && !this.table.hasNewer(save)) this.put(save, save.state)
       if ('name' in save && !dropValues) this.setValue(save.name, save.value)
     }
+    if (folder.packed.size > 0) this.unpackAfter(UNPACKING.firstAfterMs)
     this.onChange()
+  }
+
+  private unpackAfter(ms: number): void {
+    const { table, folder } = this
+    this.device.after(ms, () => {
+      if (table !== this.table) return
+      table.unpack(undefined, UNPACKING.shelves)
+      if (folder.packed.size > 0) this.unpackAfter(UNPACKING.thenEveryMs)
+      else this.onChange()
+    })
   }
 }

@@ -41,7 +41,9 @@ export function startSync(
   }
 
   function syncSoon(): void {
-    if (!isActive() || phase !== 'idle' || cancelTimer || local.status().waiting === 0) return
+    if (!isActive() || phase !== 'idle' || cancelTimer) return
+    const { waiting, pulledOnce } = local.status()
+    if (waiting === 0 && pulledOnce) return
     cancelTimer = device.after(DEBOUNCE_MS, () => void queueRound('syncing'))
   }
 

@@ -93,7 +93,7 @@ async function finishClaims(storage: KeyValueStore, account: DeviceReplica): Pro
   const keys = await storage.getAllKeys()
   for (const prefix of prefixesClaimedBy(keys, account.owner)) {
     const folder = await new Folder(storage, prefix).read(keys)
-    adopt(account, new RecordTable(folder.shelves.values()))
+    adopt(account, new RecordTable(folder))
     if (await account.saved()) await clear(storage, prefix, account.owner, folder.setAside)
   }
 }

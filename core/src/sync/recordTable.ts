@@ -1,14 +1,15 @@
 /** The records in memory, with the ones that the server lacks kept at hand. */
 import { createHomeIndex, type Home } from '../domain/home'
 import type { Change, RecordKind, Row } from '../domain/records'
+import type { Day } from '../domain/values'
+import type { Folder } from './folder'
 import type { Entry } from './format'
-import { isSameJson, RECORD_KINDS } from './rows'
+import { isHistory, isSameJson, RECORD_KINDS } from './rows'
 import { isNewer } from './stamps'
 
 const NONE: readonly Change[] = []
 
 export class RecordTable {
-  /** Oldest write first. */
   readonly waiting = new Set<Entry>()
   private readonly turnedDown = new Set<Entry>()
   private readonly index = createHomeIndex()
@@ -18,14 +19,17 @@ export class RecordTable {
   private homeView?: Home
   private refusedView?: readonly Change[] = NONE
 
-  /** A record is on two shelves if two tabs added it, or a shelf was set aside for a time. */
-  constructor(shelves: Iterable<readonly Entry[]> = []) {
-    for (const shelf of shelves) {
-      for (const entry of shelf) if (!this.hasNewer(entry)) this.put(entry)
-    }
+  constructor(private readonly folder?: Folder) {
+    this.takeIn(folder?.shelves.values() ?? [])
+  }
+
+  /** Whatever reads history calls this first, so nothing outside can tell that some was packed. */
+  unpack(from?: Day, limit?: number): void {
+    if (this.folder?.packed.size) this.takeIn(this.folder.unpack(from, limit))
   }
 
   find({ kind, data }: Change): Entry | undefined {
+    if (isHistory(kind)) this.unpack()
     return this.byKind[kind].get(data.id)
   }
 
@@ -42,11 +46,38 @@ export class RecordTable {
   }
 
   all(): Entry[] {
+    this.unpack()
     return RECORD_KINDS.flatMap((kind) => [...this.byKind[kind].values()])
   }
 
   put(entry: Entry): void {
     const previous = this.find(entry)
+    this.replace(previous, entry)
+    if (previous?.data !== entry.data) this.homeView = undefined
+  }
+
+  home(): Home {
+    return (this.homeView ??= this.unpacking(this.index.view()))
+  }
+
+  refused(): readonly Change[] {
+    return (this.refusedView ??= Array.from(
+      this.turnedDown,
+      ({ kind, data }) => ({ kind, data }) as Change,
+    ))
+  }
+
+  /** A record is on two shelves if two tabs added it, or a shelf was set aside for a time. */
+  private takeIn(shelves: Iterable<readonly Entry[]>): void {
+    for (const shelf of shelves) {
+      for (const entry of shelf) {
+        const known = this.byKind[entry.kind].get(entry.data.id)
+        if (!known || !isNewer(known, entry)) this.replace(known, entry)
+      }
+    }
+  }
+
+  private replace(previous: Entry | undefined, entry: Entry): void {
     this.byKind[entry.kind].set(entry.data.id, entry)
     if (previous) this.waiting.delete(previous)
     if (previous && this.turnedDown.delete(previous)) this.refusedView = undefined
@@ -55,20 +86,22 @@ export class RecordTable {
       this.turnedDown.add(entry)
       this.refusedView = undefined
     }
-    if (previous?.data !== entry.data) {
-      this.index.put(entry)
-      this.homeView = undefined
+    if (previous?.data !== entry.data) this.index.put(entry)
+  }
+
+  private unpacking(view: Home): Home {
+    const since = (from?: Day): Home => {
+      this.unpack(from)
+      return view
     }
-  }
-
-  home(): Home {
-    return (this.homeView ??= this.index.view())
-  }
-
-  refused(): readonly Change[] {
-    return (this.refusedView ??= Array.from(
-      this.turnedDown,
-      ({ kind, data }) => ({ kind, data }) as Change,
-    ))
+    const holding = (kind: RecordKind): Home => (isHistory(kind) ? since() : view)
+    return {
+      get: (kind, id) => holding(kind).get(kind, id),
+      all: (kind) => holding(kind).all(kind),
+      tasksIn: view.tasksIn,
+      stepsOf: view.stepsOf,
+      ticksOn: (date) => since(date).ticksOn(date),
+      sessionsOn: (date) => since(date).sessionsOn(date),
+    }
   }
 }

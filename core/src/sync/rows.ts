@@ -20,6 +20,11 @@ export function rowKey({ kind, data }: Change): string {
   return `${kind}_${data.id}`
 }
 
+/** The kinds that pile up day by day, of which a launch needs only the latest. */
+export function isHistory(kind: RecordKind): boolean {
+  return kind === 'tick' || kind === 'session'
+}
+
 /** Zod's own messages quote the input, which can be any size. */
 function refusal(part: string, { issues: [issue] }: z.ZodError): Checked<never> {
   return { ok: false, reason: `${[part, ...(issue?.path ?? [])].join('.')} (${issue?.code})` }
