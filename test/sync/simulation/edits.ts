@@ -1,7 +1,7 @@
 /** What a user might do next, made by the same functions that the screens call. */
 import * as core from '@sunpatch/core'
 import type { Change, Home, Moment } from '@sunpatch/core'
-import { answer } from '../support/records'
+import { answer, session } from '../support/records'
 import type { Dice } from '../support/virtualTime'
 
 /** A room that the app accepts and the simulated server does not, as after a partial rollout. */
@@ -33,6 +33,8 @@ export function randomEdit(home: Home, deviceId: string, now: Moment, dice: Dice
   }
   // Enough for several pushes and more than one page of a pull.
   if (room && dice.chance(0.0004)) return addTask(room.id, core.PULL_LIMIT + 50, now)
+  // Enough to fill a shelf, which later launches leave packed.
+  if (dice.chance(0.005)) return Array.from({ length: 55 }, () => session(now.newId(), 1, now.date))
 
   const edit = dice.pick<() => Change[] | undefined>([
     addRoom,

@@ -7,6 +7,11 @@ import { isInvalid, randomEdit } from './edits'
 import type { Edit } from './referee'
 import type { World } from './world'
 
+function isAllSynced(text: string) {
+  const { rows }: { rows?: unknown[][] } = JSON.parse(text)
+  return rows?.every(([, , , state]) => state === 0)
+}
+
 export class Phone implements Hardware {
   readonly disk = new Map<string, string>()
   readonly answered = new Set<string>()
@@ -41,6 +46,15 @@ export class Phone implements Hardware {
   fillStorage() {
     this.capacity = this.run.storage.size + this.world.dice.pick([0, 60, 600])
     this.timesFilled += 1
+  }
+
+  /** Spares the shelves that hold unsynced work, which nothing could bring back. */
+  damageShelf() {
+    const synced = [...this.disk].filter(([, text]) => text.startsWith('{') && isAllSynced(text))
+    const [key, text] = this.world.dice.pick(synced) ?? []
+    if (!key || !this.world.strikes('damaged shelf', 0.5)) return
+    this.disk.set(key, `?${text}`)
+    this.restart()
   }
 
   edit() {
@@ -91,7 +105,8 @@ export class Phone implements Hardware {
     const replica = user ? await openReplica(run, user) : guest
     if (user) await this.claim(guest, replica)
     if (run !== this.run) return
-    this.world.referee.checkOpened(replica)
+    // Looking unpacks all history, so half of the launches go on without it.
+    if (this.world.dice.chance(0.5)) this.world.referee.checkOpened(replica)
     this.replica = replica
     if (!user) return
     this.loop = startSync(run, replica, run.call, (phase) => {

@@ -15,16 +15,26 @@ async function storm(world: World, phones: [Phone, ...Phone[]], users: string[])
     server.deleteAccount(user)
     users[users.indexOf(user)] = `newcomer-${server.deleted.size}-`
   }
+  const edit = (phone: Phone) => phone.edit()
+  const switchAccount = (phone: Phone) =>
+    phone.switchTo(dice.pick([users[0], users[0], users[0], users[1], undefined]))
+  const cutShort = (act: (phone: Phone) => void, withinMs: number) => (phone: Phone) => {
+    act(phone)
+    time.after(dice.below(withinMs), () => phone.restart())
+  }
   const events: Event[] = [
-    [55, (phone) => phone.edit()],
+    [53, edit],
+    [3, cutShort(edit, 100)],
+    [4, switchAccount],
+    [3, cutShort(switchAccount, 400)],
     [14, (phone) => phone.syncNow()],
-    [7, (phone) => phone.restart()],
-    [6, (phone) => phone.switchTo(dice.pick([users[0], users[0], users[0], users[1], undefined]))],
+    [3, (phone) => phone.restart()],
     [2, (phone) => phone.setClock()],
     [2, (phone) => phone.fillStorage()],
     [6, (phone) => (phone.capacity = Infinity)],
     [2, (phone) => (phone.online = false)],
     [5, (phone) => (phone.online = true)],
+    [1, (phone) => phone.damageShelf()],
     [1, deleteAccount],
   ]
   const deck = events.flatMap(([weight, happen]) => Array.from({ length: weight }, () => happen))
@@ -83,20 +93,20 @@ export async function simulate(seed: number) {
   await calmDown(world, phones)
   await judge(world, phones, users)
   const { problems, edits } = world.referee
-  return { problems: [...problems], savedEdits: edits.filter(({ saved }) => saved).length, faults }
+  const savedEdits = edits.filter(({ saved }) => saved).length
+  return { seed, problems: [...problems], savedEdits, faults }
 }
 
-/** Runs `count` seeds from `first` on, and adds up what happened. */
-export async function simulateMany(count: number, first = 1) {
-  const failures: { seed: number; problems: string[] }[] = []
+export type Outcome = Awaited<ReturnType<typeof simulate>>
+
+export function addUp(outcomes: readonly Outcome[]) {
   const faults: Record<string, number> = {}
-  let savedEdits = 0
-  for (let seed = first; seed < first + count; seed++) {
-    const run = await simulate(seed)
-    if (run.problems.length > 0) failures.push({ seed, problems: run.problems })
-    for (const [name, times] of Object.entries(run.faults))
-      faults[name] = (faults[name] ?? 0) + times
-    savedEdits += run.savedEdits
+  for (const [name, times] of outcomes.flatMap((outcome) => Object.entries(outcome.faults))) {
+    faults[name] = (faults[name] ?? 0) + times
   }
-  return { failures, faults, savedEdits }
+  return {
+    faults,
+    failures: outcomes.filter(({ problems }) => problems.length > 0),
+    savedEdits: outcomes.reduce((sum, { savedEdits }) => sum + savedEdits, 0),
+  }
 }
