@@ -80,7 +80,11 @@ export function sampleHome(now: number): Row[] {
   for (const [name, taskCount] of Object.entries(TASKS_BY_ROOM)) {
     const room = newRoom(name, momentOn(firstDay, setUpMinute++))
     write([{ kind: 'room', data: room }])
-    for (const task of suggestTasks(home, room, preferencesOf(home)).slice(0, taskCount)) {
+    const taken = home.all('task').map(({ libraryId }) => libraryId)
+    const fresh = suggestTasks(home, room, preferencesOf(home)).filter(
+      ({ id }) => !taken.includes(id),
+    )
+    for (const task of fresh.slice(0, taskCount)) {
       write(newTask(room.id, draftFromLibrary(task), momentOn(firstDay, setUpMinute++)).changes)
     }
   }

@@ -28,6 +28,7 @@ test('its home has tasks under way, tasks not begun and six uneven weeks', async
   const begun = openTasks(home, today).map((task) => task.openSteps.length < task.steps.length)
 
   expect(home.all('room')).toHaveLength(5)
+  expect(new Set(home.all('task').map(({ title }) => title)).size).toBe(14)
   expect(new Set(begun)).toEqual(new Set([true, false]))
   expect(Math.max(...daysAgo) - Math.min(...daysAgo)).toBe(42)
   expect(daysAgo.size).toBeLessThan(30)

@@ -36,6 +36,12 @@ test("a plan begins with the user's step and adds new ones", async () => {
   expect(steps.map(({ id }) => id)).toEqual([candidates[0]?.id, undefined, undefined])
 })
 
+test('the new steps of a plan follow the rooms', async () => {
+  const planFor = async (room: string) =>
+    stepsOf(await ask('aiPlan', { rooms: [room], candidates: [] }))
+  expect(await planFor('Kitchen')).not.toEqual(await planFor('Bathroom'))
+})
+
 test('a panic list for an empty account fills most of an hour', async () => {
   const steps = stepsOf(await ask('aiPanic', { minutes: 60, rooms: [], candidates: [] }))
   expect(totalMinutes(steps)).toBeGreaterThan(50)
