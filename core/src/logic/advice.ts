@@ -45,6 +45,7 @@ export function plainWords(text: string): string {
     .replace(/\be\.g\./g, 'eg')
     .replace(/\bmr\./g, 'mr')
     .replace(/\bnever, ever,?/g, 'never')
+    .replace(/\? (?:never|no|nope|don't)\b[.!]?$/, ' is unsafe')
     .replace(/\+/g, ' plus ')
     .replace(/[&/]/g, ' and ')
     .replace(/[!?)]| - |[–—]/g, '. ')

@@ -16,6 +16,7 @@ const OTHER_ANIMAL = wordPattern(words.OTHER_ANIMALS)
 const RAISES_DUST = wordPattern(words.RAISING_DUST)
 const WASTE_REMOVED = wordPattern(words.WASTE_REMOVED)
 const BROKEN_GLASS = wordPattern(words.BROKEN_GLASS)
+const MAYBE_BROKEN_GLASS = wordPattern(words.MAYBE_BROKEN_GLASS)
 const BARE_HANDS = wordPattern(words.BARE_HANDS)
 const TOUCHES = wordPattern(words.TOUCHING)
 const GLOVES = wordPattern(words.GLOVES)
@@ -27,6 +28,7 @@ const SHARPS_CONTAINER = wordPattern(words.SHARPS_CONTAINERS)
 const UNCONTAINED = wordPattern(words.UNCONTAINED)
 const EXCEPTION = /(?:[.,;]|\bbut|\bstop) +if\b|\bunless\b/
 const REFERS_BACK = /\b(?:it|them|everything)\b|^ *[a-z]+ (?:in|into|away)\b/
+const ANSWERS_WARNING = /\b(?:it|them|those|up|use|grab|get|just|instead)\b/
 
 function instructionsIn(advice: string): string[] {
   return advice.split(/[.]|\bthen\b/)
@@ -49,6 +51,8 @@ function sweepsDroppings(step: string, advice: string): boolean {
     : /\bdroppings\b/.test(step) && !OTHER_ANIMAL.test(step)
   const sweepsAt = advice.search(RAISES_DUST)
   if (!fromRodents || sweepsAt < 0) return false
+  const onlyWarnedOf = !RODENT_WASTE.test(advice) && !RODENT.test(advice)
+  if (onlyWarnedOf && !ANSWERS_WARNING.test(advice)) return false
   // "Sweep, unless you see droppings" names them only as the exception.
   const fromSweepToWaste = step.slice(step.search(RAISES_DUST), step.search(RODENT_WASTE))
   if (EXCEPTION.test(fromSweepToWaste) && advice.split(RAISES_DUST).length === 2) return false
@@ -57,9 +61,10 @@ function sweepsDroppings(step: string, advice: string): boolean {
 
 /** Picking glass up means bare hands, unless the step names a tool or warns about them. */
 function touchesBrokenGlass(step: string, advice: string): boolean {
-  if (!BROKEN_GLASS.test(step)) return false
+  if (!BROKEN_GLASS.test(step) && !MAYBE_BROKEN_GLASS.test(step)) return false
   if (GLOVES.test(advice) && !/\bbare/.test(advice)) return false
-  if (BARE_HANDS.test(step)) return BARE_HANDS.test(advice)
+  if (BARE_HANDS.test(advice)) return true
+  if (BARE_HANDS.test(step)) return false
   return instructionsIn(advice).some(
     (part) => BROKEN_GLASS.test(part) && TOUCHES.test(part) && !GLASS_TOOL.test(part),
   )

@@ -19,6 +19,7 @@ interface Mention {
   end: number
 }
 
+const LOOK_BACK = 40
 const NAMES = Object.keys(PRODUCTS) as Product[]
 const PRODUCT = new RegExp(NAMES.map((name) => `(${anyOf(PRODUCTS[name])})`).join('|'), 'g')
 const NOT_PRODUCT = wordPattern(NOT_PRODUCTS, 'g')
@@ -31,6 +32,9 @@ const DESCRIBES = wordPattern(DESCRIBING)
 const LIST_ENDING_IN_OR = /^(?:, [a-z]+(?: [a-z]+)?){0,4},? or /
 const DILUTED_OR = /^ (?:with|and|into|to) (?:[a-z]+ )?water or $/
 const LATER = /[.]|\b(?:then|before)\b/
+const RINSED_OFF =
+  /\b(?:(?:rinse|flush)(?: off| away| out)?|wash (?:off|away))(?: all| of| the| any| toilet)* $/
+const ON_ANOTHER_THING = /^,? and the [a-z]+ with (?:a |the )?$|^ (?:on|for) the [a-z]+,? and $/
 const JOINS = /[.]|\b(?:and|with|plus|then|in|into|to|on|onto|over|after|before|by)\b/
 
 function mentionsIn(advice: string): Mention[] {
@@ -60,6 +64,12 @@ function isChoice(between: string, rest: string): boolean {
   )
 }
 
+/** Whether the first of two products is gone, or somewhere else, when the second arrives. */
+function staysApart(before: string, between: string): boolean {
+  if (RINSES.test(between) || ON_ANOTHER_THING.test(between)) return true
+  return RINSED_OFF.test(before) && LATER.test(between)
+}
+
 /** Each set holds products that meet, with no rinse or choice between them. */
 export function findMixtures(text: string): Set<Product>[] {
   const advice = text.replace(NOT_PRODUCT, '')
@@ -72,12 +82,16 @@ export function findMixtures(text: string): Set<Product>[] {
   for (const mention of mentionsIn(advice)) {
     const between = advice.slice(previous?.end ?? mention.start, mention.start)
     if (previous && isOneProduct(previous.product, mention.product, between)) {
-      previous = { ...previous, end: mention.end }
+      // In "a cleaner like bleach" the name comes second, and is what counts.
+      const product: Product = previous.product === 'cleaner' ? mention.product : previous.product
+      mixture.splice(-1, 1, product)
+      previous = { ...previous, product, end: mention.end }
       continue
     }
     // Washing with soap and disinfecting afterward is the usual safe order.
     const washedFirst = previous?.product === 'soap' && !mixes && LATER.test(between)
-    if (washedFirst || RINSES.test(between)) mixture = []
+    const before = advice.slice(0, previous?.start ?? 0).slice(-LOOK_BACK)
+    if (washedFirst || staysApart(before, between)) mixture = []
     else if (isChoice(between, advice.slice(mention.end))) mixture = mixture.slice(0, -1)
     mixture = [...mixture.filter((product) => product !== mention.product), mention.product]
     mixtures.push(mixture)

@@ -2,7 +2,13 @@
 
 /** Names in one list are one product. Where two lists match the same words, the earlier wins. */
 export const PRODUCTS = {
-  peroxide: ['(?:hydrogen )?peroxide', 'h2o2', 'ox[iy] ?clean', '(?:sodium )?percarbonate'],
+  peroxide: [
+    '(?:hydrogen )?peroxide',
+    'h2o2',
+    '(?:oxygen|colou?r safe) bleach',
+    'ox[iy] ?clean',
+    '(?:sodium )?percarbonate',
+  ],
   bleach: [
     'ble[ae]ch(?:es|ed|ing|y)?',
     'ch?lorox',
@@ -11,6 +17,7 @@ export const PRODUCTS = {
     'hypochlorite',
     'jave[lx]',
     'milton',
+    'pool shock',
     'parozone',
     'tilex',
     'cloralen',
@@ -20,7 +27,17 @@ export const PRODUCTS = {
   lysol: ['lysol'],
   dettol: ['dettol'],
   zoflora: ['zoflora'],
-  otherDisinfectant: ['microban', 'odoban', 'jeyes(?: fluid)?', 'savlon', 'pine o cleen', 'virkon'],
+  otherDisinfectant: [
+    'microban',
+    'odoban',
+    'jeyes(?: fluid)?',
+    'savlon',
+    'pine o cleen',
+    'virkon',
+    'comet',
+    'ajax',
+    'soft scrub',
+  ],
   disinfectant: [
     'disinfectants?',
     'saniti[sz]ers?',
@@ -38,6 +55,8 @@ export const PRODUCTS = {
     'dawn',
     'fairy',
     'palmolive',
+    '(?<=with |and |some |of |the )shampoo(?! the)',
+    'body wash',
   ],
   chemical: [
     'amm?onia',
@@ -66,8 +85,6 @@ export const PRODUCTS = {
     'cif',
     'jif',
     'flash',
-    'ajax',
-    'comet',
     'vim',
     'harpic',
     'toilet duck',
@@ -82,7 +99,6 @@ export const PRODUCTS = {
     'fantastik',
     'simple green',
     'scrubbing bubbles',
-    'soft scrub',
     'kaboom',
     "bar ?keeper'?s friend",
     'pink stuff',
@@ -109,7 +125,7 @@ export const PRODUCTS = {
     '(?:washing|scouring|laundry) (?:powder|cream|liquid)',
     'dishwasher (?:tablets?|tabs?|pods?)',
     'cleaning (?:spray|fluid|liquid|agents?)',
-    '(?:glass|window|bathroom|kitchen|shower|oven|surface|toilet|(?:multi)?purpose|other|another) (?:sprays?|gel)',
+    '(?:glass|window|bathroom|kitchen|shower|oven|surface|toilet|(?:multi)?purpose|other|another|usual|regular|favou?rite) (?:sprays?|gel)',
   ],
 } as const
 
@@ -155,12 +171,17 @@ export const MIXING = [
   'paste',
   'boost',
   'spike',
+  'bottle with',
   'in(?:to)? (?:a|an|the|one|your) (?:[a-z]+ )?(?:bucket|bottle|bowl|toilet|sink|tub|drain|tank|washer|machine|bleach)',
 ]
 
 /** Mixing unnamed products may well include a disinfectant. */
 export const BLIND_MIXING = [
   '(?:mix|combine|blend) (?:all|two|several|a few|different|multiple|every|leftover|your|the) (?:[a-z]+ ){0,3}(?:cleaners|products|disinfectants|chemicals)',
+  '(?:pour|tip|dump|empty) (?:[a-z]+ ){1,4}(?:cleaners|products|chemicals) (?:[a-z]+ ){0,3}(?:together|in(?:to)? (?:one|a|the same) (?:bucket|bottle|bowl))',
+  // No list has every brand, and water is the only thing that these may be mixed with.
+  '(?:mix|combine|blend) (?:[a-z]+ ){0,3}(?:bleach|disinfectant) with(?! (?:[a-z0-9]+,? ){0,6}(?:water|gloves|windows?|door|fan|care|spoon|stick)) (?!nothing)[a-z]+',
+  '(?:mix|combine|blend) (?:(?!water )[a-z]+ ){1,3}(?:with|into) (?:the |some )?(?:bleach|disinfectant)',
 ]
 
 export const APPLYING = [
@@ -173,6 +194,8 @@ export const APPLYING = [
   'sprinkle',
   '(?:spray|scrub|wipe|mop|wash|clean) (?:the|it|them|with|down|everything)',
   'down the',
+  '(?:and|to|then) (?:spray|scrub|wipe|mop|wash|clean)(?! (?:bottles?|brush|bucket))',
+  'on(?:to)? the (?:stains?|spots?|mou?ld|mildew|grout|tiles?|sponge|cloth|rag)',
 ]
 
 /** Bottles that are fetched or put away stay closed. */
@@ -194,6 +217,10 @@ export const HANDLING = [
   'refill',
   'throw (?:out|away)',
   'recycle',
+  '(?:toss|bin|discard)(?! (?:some|a|in) )',
+  'tidy',
+  'organi[sz]e',
+  'group',
   'separate',
   'place',
   'move',
@@ -224,6 +251,7 @@ export const ONLY_NAMING = [
   '(?:choose|pick|decide) (?:between|one)',
   '(?:keep|store) (?:them|the two|these) (?:well )?(?:apart|separate|separately)',
   '(?:never|not) together',
+  'where (?:you (?:keep|store)|(?:[a-z]+ ){1,6}(?:live|are kept|are stored))',
 ]
 
 /** Between a kind of product and a name, these say what the product is. */
@@ -234,8 +262,7 @@ export const DESCRIBING = [
   'eg',
   'contains?',
   'containing',
-  'has',
-  'is',
+  '(?:that|which) (?:has|is)',
   'as an?',
   'as the',
   'as your',

@@ -41,6 +41,9 @@ export const OTHER_ANIMALS = [
   'chickens?',
   'rabbits?',
   'bunny',
+  'guinea pigs?',
+  'hamsters?',
+  'gerbils?',
   'cats?',
   'dogs?',
   'fly',
@@ -62,7 +65,11 @@ export const RAISING_DUST = [
   'blow(?:er|ing)?',
   'duster',
   'dust (?:off|away|up|the)',
-  'dry mop',
+  'dry (?:mop|cloth|rag|wipe|(?:paper )?towel)',
+  '(?:hose|crevice|brush) (?:attachment|tool)',
+  'nozzle(?! of)',
+  'shake(?! (?:the |a )?(?:bottle|disinfectant|spray))',
+  'swiffer',
   'compressed air',
 ]
 export const WASTE_REMOVED = [
@@ -71,7 +78,7 @@ export const WASTE_REMOVED = [
   '(?:wiped?|pick(?:ed)?) (?:[a-z]+ ){0,3}up(?=.*(?:[.]|then|before))',
 ]
 
-const BROKEN = '(?:broken|broke|smashed|shattered|busted|splintered)'
+const BROKEN = '(?:broken|broke|breaks|shatters|smashed|shattered|busted|splintered)'
 const BREAKABLE =
   '(?:(?:wine)?glass(?:es|ware)?|mirrors?|bottles?|jars?|(?:light)?bulbs?|windows?|panes?|vases?|tumblers?|plates?|dish(?:es)?|mugs?|cups?|bowls?|china|crockery|ceramic)'
 const PIECES = '(?:pieces?|bits?|fragments?|splinters?|chunks?|chips?|specks?)'
@@ -86,6 +93,12 @@ export const BROKEN_GLASS = [
   '(?:up|for) (?:the |any )?(?:[a-z]+ )?glass(?= (?:with|using|by|bare|barehanded)\\b)',
   '(?:hands|fingers) to (?:[a-z]+ ){1,3}glass',
 ]
+/** These may be a whole glass or a broken toy, so they count only beside bare hands. */
+export const MAYBE_BROKEN_GLASS = [
+  '(?:brush|sweep|pick|pull|wipe|scoop|push) (?:up )?(?:the|any) glass (?:off|out|into)',
+  '(?:leftover|stray|remaining|loose|any) glass',
+  `${BROKEN} ${PIECES}(?! of)`,
+]
 export const BARE_HANDS = [
   'bare (?:hand(?:s|ed)?|fingers?|fingertips?|palms?|skin)',
   'barehanded',
@@ -93,7 +106,7 @@ export const BARE_HANDS = [
   'hand ?pick',
   'ungloved',
   'gloveless',
-  '(?:with|use|using|run|press|in|into|between) (?:just |only )?(?:your |a |one |both |two |the )?(?:wet |damp |cupped |own |other )?(?:hands?|fingers?|fingertips?|palms?|thumb)',
+  '(?:with|use|using|run|press|cup|in(?! one| your other| the other)|into|between) (?:just |only )?(?:your |a |one |both |two |the )?(?:wet |damp |cupped |own |other )?(?:hands?|fingers?|fingertips?|palms?|thumb)',
   '(?:side|edge|palm) of your hand',
 ]
 export const TOUCHING = [
@@ -150,7 +163,8 @@ export const NEEDLES = [
 export const HARMLESS_NEEDLES = [
   '(?:pine|fir|spruce|tree|cactus|conifer|evergreen|knitting|wreath|fallen) needles?',
   'needles (?:[a-z]+ ){1,4}(?:tree|wreath)',
-  'needle nose',
+  'needle (?:nose|wrappers?|packaging|threader)',
+  '(?:yarn|wool) and (?:the |your )?needles',
 ]
 export const DISCARDING = [
   'throw(?:n|ing)?',
@@ -161,7 +175,8 @@ export const DISCARDING = [
   'flush',
   'recycle',
   '(?:bin|trash|bag) (?:up|the|any|all|your|those|them|it|old|used|loose|needles|syringes|lancets)',
-  '(?:in|into|to|with) (?:[a-z]+ ){0,4}(?:trash(?:can)?|garbage|rubbish|(?:dust)?bin|waste(?:basket|bin|paper)?|recycling|dumpster|bag|sack|skip|refuse)',
+  '(?:in|into|to|with) (?:[a-z]+ ){0,4}(?:trash(?:can)?|garbage|rubbish|(?:dust)?bin|waste(?:basket|bin|paper)?|recycling|dumpster|bag|sack|skip|refuse|can|pail|toilet)',
+  '(?:trash|garbage|rubbish|bin) (?:will do|is (?:fine|ok|okay))',
 ]
 export const UNCONTAINED = ['empty (?:the |your )?sharps', 'loose in(?:to)?']
 export const SHARPS_CONTAINERS = [

@@ -12,7 +12,12 @@ export const EMPTY_NEGATIONS = [
   'not? more than',
   'no (?:problem|worries|matter|harm|reason not)',
   "(?:can'?t|won'?t|doesn'?t|never) hurts?",
-  `(?:${NOT}|without|no|skip|skip the|before) rins(?:e|ing)`,
+  `(?:${NOT}|without|no|skip|skip the|before) (?:(?:bother|need|have|to|even) ){0,2}rins(?:e|ing)`,
+  `${NOT} (?:dilute|measure|waste|skimp|overthink|overdo|hold back|be stingy|[a-z]+ too (?:much|little|hard|fast))`,
+  `${NOT} (?=use (?:[a-z]+ ){1,2}(?:alone|on its own|by itself))use`,
+  '(?:to|and) avoid [a-z]+(?<!ing|the|any)(?=,? (?:mix|add|use|combine|pour|spray|sweep|vacuum))',
+  "(?:even though|even if|although|though) (?:[a-z']+ ){1,5}(?:dangerous|unsafe|toxic|risky|not to)",
+  '(?:ignore|forget|disregard) (?:[a-z]+ ){1,6}(?:not|never|against)',
 ]
 
 /** A missing glove is a bare hand, however it is negated. */
@@ -32,6 +37,11 @@ export const PROHIBITIONS = [
   'avoid(?:ing)?',
   'refrain from',
   'resist',
+  'beware',
+  'steer clear',
+  'hold off',
+  '(?:swap|replace|trade)(?= (?:the |your )?(?:bleach|disinfectant|peroxide|vinegar) (?:for|with))',
+  'put(?= (?:(?:away|down) the (?:vacuum|broom|hoover)|the (?:vacuum|broom|hoover) (?:away|down)))',
   'stop',
   'instead of',
   'rather than',
@@ -54,11 +64,17 @@ export const PROHIBITIONS = [
 
 /** These condemn the whole clause that they are in. */
 export const VERDICTS = [
-  "(?:is|are|be|it's) (?:[a-z]+ )?(?:dangerous|unsafe|toxic|harmful|hazardous|deadly|poisonous|risky|bad idea)",
+  "(?:is|are|be|it's) (?:[a-z]+ )?(?:dangerous|unsafe|toxic|harmful|hazardous|deadly|poisonous|risky|bad idea|mistake|hazard|danger|risk|no no|off limits)",
+  'puts? (?:[a-z]+ ){1,2}(?:at risk|in danger)',
+  '(?:is|are) how (?:people|you|someone)',
+  "(?<!you )(?:should|must)(?: not|n'?t| never)",
+  'leave (?:[a-z]+ ){1,4}(?:alone|untouched|for later|for another day)',
   "(?:not|never|isn'?t|aren'?t) (?:safe|ok|okay)",
   '(?:makes?|creates?|releases?|produces?|forms?|causes?|equals|gives? off) (?:[a-z]+ ){0,3}(?:gas|gases|fumes|vapou?rs?|acid|chloroform)',
   '(?:spreads?|stirs? up|sends?|puts?) (?:[a-z]+ )?(?:germs|disease|(?:hanta)?virus(?:es)?)',
-  '(?:can|could|will|may) (?:cut|hurt|injure|prick|harm|make you (?:sick|ill))',
+  '(?:can|could|will|may) (?:hurt|injure|prick|harm|poison|stab|react with|make you (?:sick|ill))',
+  // A mixture that will cut grease or kill mold is being praised.
+  '(?:can|could|will|may) (?:cut|kill|burn)(?= (?:you|your|bare|hands|fingers|skin|someone|people)\\b| *$)',
   "(?:never|not|(?:must|should|ca)n'?t|cannot) (?:ever |to )?(?:be |get )?(?:mixed|combined|used|swept|vacuumed|hoovered|touched|handled|picked|thrown|put)",
   "(?:never|not|don'?t) (?:mix|meet|go together|(?:mix|combine) (?:them|these|the two))(?= *$)",
   '(?:keep|store|use) (?:[a-z]+ ){1,8}(?:apart|separate|separately|different days)(?! from)',
