@@ -13,8 +13,15 @@ export const GENERAL_STEPS: readonly StepDraft[] = [
   draft('Put back what you used', 2, 2),
 ]
 
+interface KindOfWork {
+  verbs: readonly string[]
+  steps: readonly StepDraft[]
+  /** Its steps make no sense for "clean my inbox". */
+  needsCloth?: true
+}
+
 /** Where two kinds match at the same word, the earlier wins: "clean out" before "clean". */
-export const STEPS_BY_VERB: readonly { verbs: readonly string[]; steps: readonly StepDraft[] }[] = [
+export const STEPS_BY_VERB: readonly KindOfWork[] = [
   {
     verbs: [
       'sort',
@@ -40,6 +47,7 @@ export const STEPS_BY_VERB: readonly { verbs: readonly string[]; steps: readonly
   },
   {
     verbs: ['wash', 'clean', 'scrub', 'wipe', 'rinse', 'polish', 'dust', 'mop', 'soak'],
+    needsCloth: true,
     steps: [
       draft('Set out a cloth and one cleaner that suits it', 2, 1),
       draft('Move whatever is in the way', 2, 2),

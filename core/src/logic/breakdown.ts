@@ -1,25 +1,25 @@
 /** Steps for any title without the model, for when Break it down cannot reach it. */
 import { stemmer } from 'stemmer'
 import { GENERAL_STEPS, STEPS_BY_VERB } from '../data/genericSteps'
-import { foldText } from '../domain/text'
+import { FILLERS } from '../data/vocabulary/grammar'
 import type { StepDraft } from '../domain/values'
-import { taskMeantBy } from './search'
+import { splitWords } from './lexicon'
+import { isAboutElsewhere, taskMeantBy } from './search'
 
-function stemmed(text: string): string {
-  return ` ${foldText(text)
-    .split(/[^a-z]+/)
-    .map(stemmer)
-    .join(' ')} `
+function stemsOf(text: string): string[] {
+  return splitWords(text).map(stemmer)
 }
 
-/** The first verb decides: "call someone to fix the tap" is a call. */
+/** The opening verb decides: "call someone to fix the tap" is a call, and "read a book" is none. */
 function stepsForVerb(title: string): readonly StepDraft[] | undefined {
-  const words = stemmed(title)
-  return STEPS_BY_VERB.flatMap(({ verbs, steps }) =>
-    verbs.map((verb) => ({ steps, at: words.indexOf(stemmed(verb)) })),
+  const leadIns = new Set(FILLERS.flatMap((filler) => filler.split(' ')))
+  const words = splitWords(title)
+  const start = words.findIndex((word) => !leadIns.has(word))
+  const opening = words.slice(start, start + 2).map(stemmer)
+  const kind = STEPS_BY_VERB.find(({ verbs }) =>
+    verbs.some((verb) => stemsOf(verb).every((stem, at) => stem === opening[at])),
   )
-    .filter(({ at }) => at >= 0)
-    .sort((a, b) => a.at - b.at)[0]?.steps
+  return kind?.needsCloth && isAboutElsewhere(title) ? undefined : kind?.steps
 }
 
 export function suggestSteps(title: string): StepDraft[] {

@@ -13,14 +13,18 @@ interface Entry {
   /** The title, then the other names. */
   wordings: Word[][]
   taskTerms: Set<string>
-  /** Parsed when a search first reaches the task. */
-  phrases?: Phrase[]
+  /** Each is parsed when a search first reaches it. */
+  phrases: (Phrase | undefined)[]
 }
 
-function parsePhrases({ task, wordings, taskTerms }: Entry): Phrase[] {
-  return wordings
-    .map(parseTitle)
-    .map(({ words, subjects }, at) => ({ words, subjects, task, taskTerms, isTitle: at === 0 }))
+function phrasesOf(
+  { task, wordings, taskTerms, phrases }: Entry,
+  terms: readonly string[],
+): Phrase[] {
+  return wordings.flatMap((words, at) => {
+    if (!words.some(({ term }) => terms.includes(term))) return []
+    return (phrases[at] ??= { ...parseTitle(words), task, taskTerms, isTitle: at === 0 })
+  })
 }
 
 export class Catalog {
@@ -37,7 +41,7 @@ export class Catalog {
     this.speller = new Speller(this.lexicon, read.flat())
     this.entries = tasks.map((task) => {
       const wordings = read.splice(0, 1 + task.alsoCalled.length)
-      return { task, wordings, taskTerms: new Set(wordings.flatMap(termsOf)) }
+      return { task, wordings, taskTerms: new Set(wordings.flatMap(termsOf)), phrases: [] }
     })
     this.index.addAll(
       this.entries.map(({ taskTerms }, id) => ({ id, terms: [...taskTerms].join() })),
@@ -49,7 +53,6 @@ export class Catalog {
     return this.index
       .search(terms.join())
       .flatMap(({ id }) => this.entries[Number(id)] ?? [])
-      .flatMap((entry) => (entry.phrases ??= parsePhrases(entry)))
-      .filter(({ words }) => words.some(({ term }) => terms.includes(term)))
+      .flatMap((entry) => phrasesOf(entry, terms))
   }
 }

@@ -131,7 +131,7 @@ export class Lexicon {
 
   /** `typed` is one word, or a few with spaces between them. */
   find(typed: string): Word | undefined {
-    const spelling = typed.replace(/ |'s$/g, '')
+    const spelling = typed.replace(/'s$|[ ']/g, '')
     const listed = this.bySpelling.get(spelling)
     if (listed) return listed
     const other = otherNumbers(spelling).find((form) => this.bySpelling.has(form))

@@ -25,7 +25,7 @@ tub: scrub bath tub; clean tub and shower; clean bathtub
 drain: unclog bathroom sink; snake the drain; get hair out of shower drain; unblock shower
 mirrors: clean mirrors; windex mirrors; wipe down bathroom mirror
 mold: get mould off bathroom ceiling; bleach mold in shower; kill mildew
-towels: wash towels; change hand towels; wash bath mats
+towels|mats: wash towels; change hand towels; wash bath mats
 bedroom|this-room: clean room; clean my room; tidy bedroom; clean Emma's room; clean up room; clean master bedroom; organize my room; room cleaning; clean Noahs room; claen room
 make-the-bed: make bed; make the beds; make guest bed
 sheets: change sheets; wash bedsheets; change bedding; put clean sheets on bed; strip beds; wash pillow cases; change linens
@@ -40,7 +40,7 @@ windows: wash windows; clean windows inside and out; wipe window sills; clean ki
 blinds: dust blinds; clean mini blinds
 fans: clean ceiling fans; dust light fixtures; clean bedroom fan
 baseboards: clean baseboards; wipe skirting boards; wash base boards
-vents: change furnace filter; replace air filters; clean A/C filter; change hvac filter; clean air vents
+vents|air-filter: change furnace filter; replace air filters; clean A/C filter; change hvac filter; clean air vents
 dust-the-room: dust; dusting; dust living room; dust and polish; dust upstairs
 whole-home: clean house; clean the apartment; housework; chores; spring clean; deep clean house; tidy up the flat; house cleaning; cleaning; clean upstairs; pick up house
 take-out-the-trash|curb: take out trash; trash; garbage out; take bins out; empty trash; put out the rubbish; bin day; trash to curb; empty all the garbage cans; take out kitchen trash; bring bins in; take out trash and recycling
@@ -69,13 +69,15 @@ paper: file paperwork; organize papers; sort through paperwork; shred old docume
 litter: clean litter box; cat litter; scoop litter; change kitty litter; clean cat box; empty litter tray
 pet|dog: wash dog bed; pick up dog poop; clean up cat puke; wash the dog's bowls; poop scoop yard
 tank|cage: clean fish tank; clean hamster cage; clean out guinea pigs; aquarium water change; clean bunny cage
-toys|kids: pick up toys; organize playroom; clean kids rooms; sort toys
+toys|kids|playroom: pick up toys; organize playroom; clean kids rooms; sort toys
 water-the: water plants; water the garden; water flowers; water indoor plants; watering
 garage|basement|attic|shed: clean garage; organize the garage; clean out basement; sort loft; tidy shed; sort screws in garage
 decorations: take down xmas tree; put away christmas decorations; pack up halloween stuff
 car: clean car; wash car; vacuum out car; clean out my truck; car wash; detail car; clean inside of car
 lawn|leaves|weeds|hedges|yard: mow lawn; cut grass; mow; rake leaves; pull weeds; weed front garden; trim hedges; yardwork; prune apple tree; clean up back yard
-snow|gutters|patio|hose|grill|pool: shovel snow; clean gutters; clean off deck; pressure wash patio; clean bbq; clean pool; powerwash fence
+snow|gutters|patio|pressure|grill|pool: shovel snow; clean gutters; clean off deck; pressure wash patio; clean bbq; clean pool; powerwash fence
+dump: dump run; take old stuff to the dump; tip run
+feed|brush|alarms|set-the: feed dogs; brush the cat; fertilize lawn; test smoke detectors; set table
 `
 
 const LOOKALIKES = `
@@ -90,7 +92,8 @@ pick up kids; pick up groceries; pick up prescription; pick up car; make dinner;
 organize office party; organize meeting; sort out flights; tidy up essay; clean up contacts; clear phone storage; clean up Dropbox; scrub mailing list; dust off Spanish; trim beard; cut hair
 mail letter; post parcel; plant tomatoes; read books; write paper; finish paper; print documents; garage sale; book club; pool party; window shopping; bed time; go to bed; home depot
 clean up Jira board; clear backlog; vacuum postgres; clean up user table; organize spotify playlists; wipe old laptop; clean up branches; clear schedule; straighten hair; polish nails; wash hands
-shower gel; oven mitts; coffee filters; cat food; get cat litter; vacuum bags; mop heads; floor plan; house hunting; open house; move couch; make coffee; load test; run errands; change light bulb
+shower gel; oven mitts; coffee filters; cat food; get cat litter; vacuum bags; mop heads; floor plan; house hunting; open house; move couch; make coffee; load test; run errands
+curtains for the den; light bulbs; couch to 5k; fill out paperwork; organize planner; clean up quickbooks; cleaning spray; dust mask; clean up laptop files
 `
 
 const entriesOf = (text: string) => text.trim().split(/; |\n/)

@@ -6,7 +6,7 @@ import { splitWords } from './lexicon'
 import type { Match } from './matching'
 import { bearsOutGuess, matchPhrases, termsOf } from './matching'
 import type { Title } from './titles'
-import { parseTitle } from './titles'
+import { is, parseTitle } from './titles'
 
 const MAX_RESULTS = 4
 const MAX_LENGTH = 200
@@ -59,6 +59,11 @@ export function searchLibrary(text: string): LibraryTask[] {
 export function taskMeantBy(title: string): LibraryTask | undefined {
   const [best] = rank(title, true)
   return best && best.coverage >= GOOD_COVERAGE ? best.phrase.task : undefined
+}
+
+/** Whether a title names something that is known to be no housework, such as an inbox. */
+export function isAboutElsewhere(title: string): boolean {
+  return catalog().lexicon.read(splitWords(title)).some(is('elsewhere'))
 }
 
 /** Builds the index, which the first search would otherwise wait for. Call it when idle. */

@@ -9,8 +9,13 @@ const MAX_TYPO_LENGTH = 24
 const MIN_PREFIX_LENGTH = 2
 const MAX_COMPLETIONS = 6
 
-/** In a shorter word, one wrong or extra letter usually makes another real word. */
-const ONE_EDIT_LENGTH = 6
+/**
+ * One wrong or extra letter often makes another real word: "planner" is no "planter". It is
+ * forgiven in a long word, or in a medium one that the library uses often.
+ */
+const MEDIUM_LENGTH = 6
+const LONG_LENGTH = 8
+const OFTEN = 3
 const TWO_EDITS_LENGTH = 9
 
 function lettersOf(spelling: string): string {
@@ -52,27 +57,30 @@ export class Speller {
     return words.sort((a, b) => usesOf(b) - usesOf(a))
   }
 
-  private nearestTo(typed: string): string | undefined {
+  private nearestTo(typed: string, length: number): string | undefined {
     const found = this.treeFor(typed).fuzzyGet(typed, 2)
     const near = this.likeliestFirst(Array.from(found.values(), ([word]) => word)).map(
       (word) => word.spelling,
     )
     const letters = lettersOf(typed)
     const isSwappedOrDoubled = (word: string): boolean => lettersOf(word) === letters
-    const isOneSlip = (word: string): boolean =>
-      found.get(word)?.[1] === 1 &&
-      (typed.length >= ONE_EDIT_LENGTH || word.length > Math.max(typed.length, 4))
+    const isOneSlip = (word: string): boolean => {
+      if (found.get(word)?.[1] !== 1) return false
+      const lacksLetter = word.length > Math.max(typed.length, 4)
+      const isCommon = (this.spellingUses.get(word) ?? 0) >= OFTEN
+      return lacksLetter || length >= (isCommon ? MEDIUM_LENGTH : LONG_LENGTH)
+    }
     return (
       near.find(isSwappedOrDoubled) ??
       near.find(isOneSlip) ??
-      (typed.length >= TWO_EDITS_LENGTH ? near[0] : undefined)
+      (length >= TWO_EDITS_LENGTH ? near[0] : undefined)
     )
   }
 
   /** Lists hold a word in the singular or the plural, so both are tried. */
   private respell(typed: string): string | undefined {
     const forms = typed.length > 4 ? [typed, ...otherNumbers(typed)] : [typed]
-    return forms.map((form) => this.nearestTo(form)).find(Boolean)
+    return forms.map((form) => this.nearestTo(form, typed.length)).find(Boolean)
   }
 
   /** "Yardwork" is two words that we know. */
@@ -94,7 +102,7 @@ export class Speller {
         word.length <= MAX_TYPO_LENGTH &&
         unknown.some(({ spelling }) => spelling === word) &&
         !this.lexicon.find(word)
-      return mayBeTypo ? (this.respell(word) ?? this.unjoin(word) ?? word) : word
+      return mayBeTypo ? (this.unjoin(word) ?? this.respell(word) ?? word) : word
     })
   }
 

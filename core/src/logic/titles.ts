@@ -69,13 +69,13 @@ function isHouseholdObject(object: readonly Word[], title: Title): boolean {
 }
 
 /** With no verb to go by, "curtains for the den" and "light bulbs" are things to buy. */
-function isBareAndDoubtful({ words, verbs, subjects, aside }: Title): boolean {
+function isBareAndDoubtful({ words, verbs, aside }: Title): boolean {
   if (words.length === 1 && BOUGHT.includes(words[0]?.spelling ?? '')) return true
   if (verbs.length > 0 || words.some(is('chore'))) return false
   return (
     aside?.term === 'for' ||
     words.some(isUnfamiliar) ||
-    subjects.some(({ term }) => BOUGHT.includes(term))
+    BOUGHT.includes(words[words.length - 1]?.term ?? '')
   )
 }
 

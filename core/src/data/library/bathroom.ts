@@ -326,7 +326,7 @@ export const BATHROOM: readonly LibraryTask[] = [
     commonness: 1,
     goodEnough: 'the spot is wiped and dry',
     demands: ['reaching', 'wetHands', 'smells'],
-    alsoCalled: ['remove mould', 'clean mildew', 'moldy caulk', 'black spots on sealant'],
+    alsoCalled: ['remove mould', 'clean mildew', 'moldy caulk', 'spots on sealant'],
     steps: [
       step(
         'Air out the room with the mold spots',

@@ -240,7 +240,15 @@ export const DECLUTTERING: readonly LibraryTask[] = [
     commonness: 1,
     goodEnough: 'one box is closed and labeled',
     demands: ['bending', 'lifting'],
-    alsoCalled: ['pack boxes', 'pack for the move', 'box things up for storage'],
+    alsoCalled: [
+      'pack boxes',
+      'pack for the move',
+      'box things up for storage',
+      'pack up the kitchen',
+      'pack up the house',
+      'pack my room',
+      'pack up books',
+    ],
     steps: [
       step('Tape the bottom of a moving box', 2, 1, 'Fold one box open', 'Find the tape'),
       step(

@@ -17,6 +17,7 @@ export const KITCHEN: readonly LibraryTask[] = [
       'dirty plates',
       'wash cups and glasses',
       'wash silverware',
+      'clean up the dishes',
     ],
     steps: [
       step('Carry the mugs to the sink', 2, 3, 'Carry two mugs over', 'Pick up one mug'),
@@ -119,6 +120,7 @@ export const KITCHEN: readonly LibraryTask[] = [
       'put the dishwasher on',
       'put dishes in the dishwasher',
       'load the dishes',
+      'pack the dishwasher',
     ],
     steps: [
       step('Load cups into the dishwasher', 2, 4, 'Load two cups', 'Open the dishwasher'),
@@ -155,6 +157,7 @@ export const KITCHEN: readonly LibraryTask[] = [
       'empty the drying rack',
       'dry the dishes',
       'unload the dishes',
+      'unpack the dishwasher',
     ],
     steps: [
       step('Put away the clean plates', 2, 3, 'Put away two plates', 'Open the plate cabinet'),
@@ -279,6 +282,7 @@ export const KITCHEN: readonly LibraryTask[] = [
       'wipe fridge shelves',
       'check the fridge for old food',
       'throw out food in the fridge',
+      'clean out fridge drawers',
     ],
     steps: [
       step('Toss old leftovers from the fridge', 2, 3, 'Toss one leftover', 'Open the fridge'),

@@ -155,6 +155,7 @@ export const OUTDOORS: readonly LibraryTask[] = [
       'water the grass',
       'water tomatoes',
       'water trees',
+      'water the flower beds',
     ],
     steps: [
       step('Water the outdoor pots', 2, 2, 'Water one pot', 'Fill the watering can'),
@@ -565,6 +566,39 @@ export const OUTDOORS: readonly LibraryTask[] = [
         'Open the seed bag',
       ),
       step('Give the bird bath fresh water', 2, 2, 'Tip out the old water', 'Fill a jug'),
+    ],
+  },
+  {
+    id: 'feed-the-lawn',
+    title: 'Feed the lawn',
+    rooms: ['other'],
+    topics: ['outdoors'],
+    commonness: 1,
+    goodEnough: 'the thinnest patch has had some care',
+    demands: ['standing', 'lifting'],
+    alsoCalled: ['fertilize the grass', 'weed and feed', 'seed the lawn', 'fertilize the yard'],
+    steps: [
+      step(
+        'Pick the thinnest patch of lawn',
+        1,
+        1,
+        'Look at the lawn from a window',
+        'Walk to a window',
+      ),
+      step(
+        'Spread lawn feed or seed in gloves, at the rate on the bag',
+        12,
+        1,
+        'Do one strip, in gloves',
+        'Read the back of the bag',
+      ),
+      step(
+        'Water the fed lawn, keeping kids and pets off until dry',
+        10,
+        1,
+        'Water one strip',
+        'Unroll the hose',
+      ),
     ],
   },
 ]

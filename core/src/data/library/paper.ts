@@ -19,6 +19,7 @@ export const PAPER: readonly LibraryTask[] = [
       'get the mail',
       'sort bills',
       'bring in the mail',
+      'check the mail',
     ],
     steps: [
       step(
@@ -112,7 +113,13 @@ export const PAPER: readonly LibraryTask[] = [
     commonness: 1,
     goodEnough: 'the shred pile is shorter',
     demands: ['noise'],
-    alsoCalled: ['shredding', 'shred documents', 'empty the shredder'],
+    alsoCalled: [
+      'shredding',
+      'shred documents',
+      'empty the shredder',
+      'shred old bills',
+      'shred bills',
+    ],
     steps: [
       step(
         'Gather private papers you no longer need',

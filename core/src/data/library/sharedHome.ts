@@ -11,7 +11,7 @@ export const SHARED_HOME: readonly LibraryTask[] = [
     repeatDays: 3,
     goodEnough: 'someone else has room to sit',
     demands: ['standing'],
-    alsoCalled: ['tidy the common room', 'clean the shared kitchen', 'communal living room'],
+    alsoCalled: ['tidy common area', 'my stuff in the shared space', 'clean communal areas'],
     steps: [
       step(
         'Take your own dishes out of the shared room',

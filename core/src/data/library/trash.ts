@@ -17,9 +17,9 @@ export const TRASH: readonly LibraryTask[] = [
       'take the rubbish out',
       'empty trash cans',
       'put the trash out',
-      'empty the trash',
       'trash',
       'change the trash bag',
+      'take down the trash',
     ],
     steps: [
       step('Tie up the fullest trash bag', 1, 2, 'Gather the edges of the bag', 'Lift the lid'),
