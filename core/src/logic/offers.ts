@@ -54,13 +54,23 @@ function titleAsStep({ id, title, createdAt }: Task, round: number): Step {
   return { id, taskId: id, text: title, minutes: 5, visualImpact: 3, order: 0, round, createdAt }
 }
 
+/** True for a task's only step if it is still just the title that a tick stored. */
+export function isOnlyTitle({ task, round, steps }: TaskProgress, step: Step): boolean {
+  const title = titleAsStep(task, round)
+  const fields = ['id', 'text', 'minutes', 'visualImpact'] as const
+  return steps.length === 1 && fields.every((field) => step[field] === title[field])
+}
+
 /** What is left to do of a task. One without steps stands as a single step bearing its title. */
 export function stepsLeft({ task, round, steps, openSteps }: TaskProgress): Step[] {
   return steps.length > 0 ? openSteps : [titleAsStep(task, round)]
 }
 
 export function allOpenSteps(home: Home, today: Day): Step[] {
-  return openTasks(home, today).flatMap((progress) => progress.openSteps)
+  // This runs after every tick, and flatMap takes several times as long.
+  const steps: Step[] = []
+  for (const { openSteps } of openTasks(home, today)) steps.push(...openSteps)
+  return steps
 }
 
 /** Drops a step that is listed twice, and a suggestion that only repeats another's words. */

@@ -5,14 +5,19 @@ import type { Step } from '../domain/records'
 import { DEMANDS, type Day, type Demand } from '../domain/values'
 import { daysBetween } from './days'
 import { doneOn } from './momentum'
-import { allOpenSteps, offerBuiltIns, offerStep, type Offer } from './offers'
+import { allOpenSteps, offerBuiltIns, offerStep, withoutRepeats, type Offer } from './offers'
 import { byAge } from './progress'
+import { firstRanked } from './ranking'
 
 const QUICK_MINUTES = 5
 const RESET_STEPS = 3
 
 export function byQuickest(a: Step, b: Step): number {
   return a.minutes - b.minutes || a.createdAt - b.createdAt || a.order - b.order || byAge(a, b)
+}
+
+function byQuickestThenImpact(a: Step, b: Step): number {
+  return a.minutes - b.minutes || b.visualImpact - a.visualImpact || byQuickest(a, b)
 }
 
 function quickSteps(home: Home, today: Day): Step[] {
@@ -43,17 +48,17 @@ export function cantStartOffer(
   today: Day,
   { avoid, seated, seen }: WayIn,
 ): Offer | undefined {
-  const unseen = ({ id }: { id: string }): boolean => !seen.includes(id)
-  const step = seated ? undefined : quickSteps(home, today).sort(byQuickest).find(unseen)
+  const shown = new Set(seen)
+  const unseen = ({ id }: { id: string }): boolean => !shown.has(id)
+  const [step] = seated ? [] : firstRanked(quickSteps(home, today).filter(unseen), 1, byQuickest)
   return step
     ? offerStep(home, step)
     : microTasks(home, today, seated ? DEMANDS : avoid).find(unseen)
 }
 
 export function resetOffers(home: Home, today: Day, avoid: readonly Demand[]): Offer[] {
-  const own = quickSteps(home, today)
-    .sort((a, b) => a.minutes - b.minutes || b.visualImpact - a.visualImpact || byQuickest(a, b))
-    .slice(0, RESET_STEPS)
-    .map((step) => offerStep(home, step))
-  return [...own, ...microTasks(home, today, avoid)].slice(0, RESET_STEPS)
+  const own = firstRanked(quickSteps(home, today), RESET_STEPS, byQuickestThenImpact).map((step) =>
+    offerStep(home, step),
+  )
+  return withoutRepeats([...own, ...microTasks(home, today, avoid)]).slice(0, RESET_STEPS)
 }

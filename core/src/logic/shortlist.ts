@@ -12,14 +12,18 @@ export interface HomeSummary {
 }
 
 export function describeHome(home: Home, bestFirst: readonly Step[]): HomeSummary {
+  const shown = bestFirst.slice(0, SHORTLIST_LIMIT)
+  // Stored orders run to a dozen digits, which a small model compares badly.
+  const placeOf = ({ taskId, order }: Step): number =>
+    shown.filter((other) => other.taskId === taskId && other.order <= order).length
   return {
     rooms: listRooms(home)
       .slice(0, SHORTLIST_LIMIT)
       .map((room) => room.name),
-    candidates: bestFirst.slice(0, SHORTLIST_LIMIT).flatMap((step) => {
+    candidates: shown.flatMap((step) => {
       const { roomName } = offerStep(home, step)
       return roomName
-        ? { ...draftOf(step), id: step.id, taskId: step.taskId, order: step.order, roomName }
+        ? { ...draftOf(step), id: step.id, taskId: step.taskId, order: placeOf(step), roomName }
         : []
     }),
   }

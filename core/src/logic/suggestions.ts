@@ -3,6 +3,7 @@ import { LIBRARY } from '../data/library'
 import type { Home } from '../domain/home'
 import type { LibraryTask, Topic } from '../domain/library'
 import type { Room, Task } from '../domain/records'
+import { foldText } from '../domain/text'
 import type { Energy } from '../domain/values'
 import { countConflicts } from './offers'
 import type { Preferences } from './preferences'
@@ -10,8 +11,6 @@ import { isKept } from './progress'
 import { totalMinutes } from './sizing'
 
 const HANDFUL = 6
-/** With fewer easy tasks than this, the least demanding of the others are shown too. */
-const AT_LEAST = 2
 const HOUSEHOLD_TOPICS: readonly Topic[] = ['shared', 'kids', 'pets']
 const POINTS_PER_MINUTE: Record<Energy, number> = { low: -0.3, medium: 0, high: 0.15 }
 
@@ -33,21 +32,16 @@ function suitsHousehold(task: LibraryTask, household: readonly Topic[]): boolean
 }
 
 export function suggestTasks(home: Home, room: Room, preferences: Preferences): LibraryTask[] {
-  const added = new Set(
-    home
-      .tasksIn(room.id)
-      .filter(isKept)
-      .map((task) => task.libraryId),
-  )
+  const own = home.tasksIn(room.id).filter(isKept)
+  const added = new Set(own.map((task) => task.libraryId))
+  const titles = new Set(own.map((task) => foldText(task.title)))
   return LIBRARY.filter((task) => task.commonness > 1 && task.rooms.includes(room.kind))
-    .filter((task) => !added.has(task.id) && suitsHousehold(task, preferences.household))
-    .map((task) => ({
-      task,
-      conflicts: countConflicts(task, preferences.avoid),
-      points: points(task, room, preferences),
-    }))
-    .sort((a, b) => a.conflicts - b.conflicts || b.points - a.points)
-    .filter(({ conflicts }, place) => place < (conflicts === 0 ? HANDFUL : AT_LEAST))
+    .filter((task) => !added.has(task.id) && !titles.has(foldText(task.title)))
+    .filter((task) => suitsHousehold(task, preferences.household))
+    .filter((task) => countConflicts(task, preferences.avoid) === 0)
+    .map((task) => ({ task, points: points(task, room, preferences) }))
+    .sort((a, b) => b.points - a.points)
+    .slice(0, HANDFUL)
     .map(({ task }) => task)
 }
 

@@ -1,5 +1,6 @@
 /** Which one step Today offers. */
 import type { Home } from '../domain/home'
+import type { Step } from '../domain/records'
 import type { Day, RoomKind } from '../domain/values'
 import { dayOf, daysBetween, shiftDay } from './days'
 import { doneOn, showedUp } from './momentum'
@@ -7,6 +8,7 @@ import { offerStep, stepsLeft, type Offer } from './offers'
 import { offersLeftIn, planOf } from './plans'
 import { byAge, findProgress, openTasks, type TaskProgress } from './progress'
 import { byQuickest } from './quickSteps'
+import { firstRanked } from './ranking'
 
 const AWAY_DAYS = 7
 
@@ -23,45 +25,46 @@ export function passKey(offer: Offer): string {
 }
 
 /** The task last ticked today, then the shortest first step. Passed tasks go to the back. */
-export function tasksInTodayOrder(
+function todayOrder(
   home: Home,
   { today, passed, reliefRoom }: TodayContext,
-): TaskProgress[] {
+): (a: TaskProgress, b: TaskProgress) => number {
+  const setAside = new Set(passed)
   const lastTicked = doneOn(home, today)
     .flatMap((tick) => home.get('step', tick.stepId) ?? [])
     .at(-1)?.taskId
-  return openTasks(home, today)
-    .map((progress) => {
-      const { id, roomId } = progress.task
-      return {
-        progress,
-        group: passed.includes(id) ? 2 : id === lastTicked ? 0 : 1,
-        minutes: stepsLeft(progress)[0]?.minutes ?? 0,
-        relief: home.get('room', roomId)?.kind === reliefRoom ? 0 : 1,
-      }
-    })
-    .sort(
-      (a, b) =>
-        a.group - b.group ||
-        a.minutes - b.minutes ||
-        a.relief - b.relief ||
-        byAge(a.progress.task, b.progress.task),
-    )
-    .map(({ progress }) => progress)
+  const group = ({ task }: TaskProgress): number =>
+    setAside.has(task.id) ? 2 : task.id === lastTicked ? 0 : 1
+  const minutes = (progress: TaskProgress): number => stepsLeft(progress)[0]?.minutes ?? 0
+  const relief = ({ task }: TaskProgress): number =>
+    reliefRoom && home.get('room', task.roomId)?.kind === reliefRoom ? 0 : 1
+  return (a, b) =>
+    group(a) - group(b) || minutes(a) - minutes(b) || relief(a) - relief(b) || byAge(a.task, b.task)
+}
+
+export function tasksInTodayOrder(home: Home, context: TodayContext): TaskProgress[] {
+  return openTasks(home, context.today).sort(todayOrder(home, context))
+}
+
+function smallestStep(tasks: readonly TaskProgress[]): Step | undefined {
+  const steps: Step[] = []
+  for (const progress of tasks) steps.push(...stepsLeft(progress))
+  return firstRanked(steps, 1, byQuickest)[0]
 }
 
 /** Undefined when everything is done or passed. */
 export function nextOffer(home: Home, context: TodayContext): Offer | undefined {
-  const { today, passed, returning } = context
+  const { today, returning } = context
+  const passed = new Set(context.passed)
   const plan = planOf(home, today)
   const planned = plan?.startedAt === undefined ? [] : offersLeftIn(home, plan)
-  const fromPlan = planned.find((offer) => !passed.includes(passKey(offer)))
+  const fromPlan = planned.find((offer) => !passed.has(passKey(offer)))
   if (fromPlan) return fromPlan
 
-  const tasks = tasksInTodayOrder(home, context).filter(({ task }) => !passed.includes(task.id))
-  const [step] = returning
-    ? tasks.flatMap(stepsLeft).sort(byQuickest)
-    : tasks.slice(0, 1).flatMap(stepsLeft)
+  const tasks = openTasks(home, today).filter(({ task }) => !passed.has(task.id))
+  const step = returning
+    ? smallestStep(tasks)
+    : firstRanked(tasks, 1, todayOrder(home, context)).flatMap(stepsLeft)[0]
   return step && offerStep(home, step)
 }
 
@@ -79,8 +82,10 @@ export function stillOpen(home: Home, offer: Offer, today: Day): Offer | undefin
 
 /** True after a week or more away, until the first thing is done. */
 export function isReturning(home: Home, today: Day, previousVisit: Day | undefined): boolean {
-  const recentDays = Array.from({ length: AWAY_DAYS }, (_, back) => shiftDay(today, -back))
-  if (recentDays.some((date) => date === previousVisit || showedUp(home, date))) return false
+  if (previousVisit !== undefined && daysBetween(previousVisit, today) < AWAY_DAYS) return false
+  // These start at tomorrow, where a flight west can leave the last heart.
+  const recentDays = Array.from({ length: AWAY_DAYS + 1 }, (_, back) => shiftDay(today, 1 - back))
+  if (recentDays.some((date) => showedUp(home, date))) return false
   const firstMade = home
     .all('room')
     .reduce((first, room) => Math.min(first, room.createdAt), Infinity)
