@@ -34,13 +34,11 @@ export function exportHome(
     reminders: home.get('reminder', 'reminder') ?? null,
     rooms: home.all('room'),
     tasks: progress.map(({ task, status, doneAt }) => ({ ...task, status, doneAt })),
-    steps: home
-      .all('step')
-      .map((step) => ({
-        ...step,
-        done: done.has(step),
-        doneAt: done.has(step) ? step.lastTick?.at : undefined,
-      })),
+    steps: home.all('step').map((step) => ({
+      ...step,
+      done: done.has(step),
+      doneAt: done.has(step) ? step.lastTick?.at : undefined,
+    })),
     ticks: home.all('tick').filter(isKept),
     sessions: home.all('session'),
     plans: home.all('plan'),

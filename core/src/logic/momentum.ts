@@ -42,11 +42,14 @@ export function weekOf(home: Home, date: Day): Week {
   return { monday, days, hearts: days.filter((day) => day.showedUp).length }
 }
 
-/** The Monday of every earlier week since the first Session, latest first. */
+/** The Monday of every earlier week since the first heart, latest first. */
 export function pastMondays(home: Home, today: Day): Day[] {
   const first = home
     .all('session')
-    .reduce((earliest, { date }) => (date < earliest ? date : earliest), today)
+    .reduce(
+      (earliest, { date }) => (date < earliest && showedUp(home, date) ? date : earliest),
+      today,
+    )
   const monday = mondayOf(today)
   const length = daysBetween(mondayOf(first), monday) / 7
   return Array.from({ length }, (_, back) => shiftDay(monday, -7 * (back + 1)))
@@ -56,7 +59,13 @@ export function tinyThingsDone(count: number): string {
   return `${count} tiny ${count === 1 ? 'thing' : 'things'} done`
 }
 
+/** Its minutes are the time that the day's timers ran, and the estimates of the other steps. */
 export function receiptOf(home: Home, date: Day): Receipt {
   const ticks = doneOn(home, date).filter((tick) => tick.sessionId !== FIRST_SESSION_ID)
-  return { headline: tinyThingsDone(ticks.length), ticks, minutes: totalMinutes(ticks) }
+  const timed = home
+    .sessionsOn(date)
+    .filter(({ id, timerMinutes }) => id !== FIRST_SESSION_ID && timerMinutes !== undefined)
+  const untimed = ticks.filter((tick) => !timed.some(({ id }) => id === tick.sessionId))
+  const minutes = timed.reduce((sum, session) => sum + session.minutesSpent, totalMinutes(untimed))
+  return { headline: tinyThingsDone(ticks.length), ticks, minutes }
 }

@@ -72,24 +72,34 @@ export function isForgotten(run: Run, now: number): boolean {
   return now - lastActive(run) > FORGOTTEN_AFTER_MS
 }
 
+/** A forgotten run ends when it was last in use, not when it is found. */
 export function endedSession(home: Home, run: Run, now: Moment): Session {
-  return {
-    ...runSession(home, run, now),
-    endedAt: isForgotten(run, now.at) ? lastActive(run) : now.at,
-  }
+  const session = runSession(home, run, now)
+  const tickTimes = runTicks(home, run, now.date).map((tick) => tick.at)
+  const endedAt = isForgotten(run, now.at) ? lastActive(run) : now.at
+  return { ...session, endedAt: Math.max(endedAt, session.startedAt, ...tickTimes) }
 }
 
-/** What got done in a run, which may have crossed midnight. */
-export function runTicks(home: Home, run: Run, today: Day): Tick[] {
+/** A run may have crossed midnight. */
+function ticksDuring(home: Home, run: Run, today: Day): Tick[] {
   const dates = new Set([home.get('session', run.id)?.date ?? today, today])
-  return [...dates]
-    .flatMap((date) => doneOn(home, date))
-    .filter((tick) => tick.sessionId === run.id)
+  return [...dates].flatMap((date) => doneOn(home, date))
+}
+
+/** What got done in a run. */
+export function runTicks(home: Home, run: Run, today: Day): Tick[] {
+  return ticksDuring(home, run, today).filter((tick) => tick.sessionId === run.id)
 }
 
 /** The tick that finished each offer, by offer id, whether it was made in the run or elsewhere. */
 export function finishedOffers(home: Home, run: Run, today: Day): Map<string, string> {
-  const finished = new Map(runTicks(home, run, today).map((tick) => [tick.stepId, tick.id]))
+  // A plan's suggested steps also show on Today's card. A built-in is new in every run.
+  const planned = new Set(run.mode === 'plan' ? run.offers.map(({ id }) => id) : [])
+  const finished = new Map(
+    ticksDuring(home, run, today)
+      .filter((tick) => tick.sessionId === run.id || planned.has(tick.stepId))
+      .map((tick) => [tick.stepId, tick.id]),
+  )
   for (const offer of run.offers) {
     const progress = findProgress(home, offer.taskId, today)
     const step = progress?.steps.find(({ id }) => id === offer.id)

@@ -2,11 +2,13 @@
 import type { Home } from '../domain/home'
 import type { Change, Session, Step, Tick } from '../domain/records'
 import { idForDay, type Moment } from './days'
-import { stepsLeft, type Offer } from './offers'
+import { isOnlyTitle, stepsLeft, type Offer } from './offers'
 import { findProgress, isKept } from './progress'
 
 /** Every device gives the onboarding Session this id, so an account has at most one. */
 export const FIRST_SESSION_ID = '00000000-0000-4000-8000-000000000001'
+
+const DOUBLE_TAP_MS = 350
 
 export function sessionFor(home: Home, id: string, kind: Session['kind'], now: Moment): Session {
   return (
@@ -38,6 +40,16 @@ function tallied(session: Session, tick: Tick, sign: 1 | -1): Change {
   }
 }
 
+/** An offer with no stored step may be done again, so only time tells a double tap from that. */
+function wasJustTicked(home: Home, offer: Offer, now: Moment): boolean {
+  return home
+    .ticksOn(now.date)
+    .some(
+      (tick) =>
+        tick.stepId === offer.id && isKept(tick) && Math.abs(now.at - tick.at) < DOUBLE_TAP_MS,
+    )
+}
+
 /** Null when the step is already done. A step that was removed meanwhile still earns its tick. */
 export function tickOffer(
   home: Home,
@@ -48,6 +60,7 @@ export function tickOffer(
   const progress = findProgress(home, offer.taskId, now.date)
   const step = progress && stepsLeft(progress).find(({ id }) => id === offer.id)
   if (!step && progress?.steps.some(({ id }) => id === offer.id)) return null
+  if (!step && wasJustTicked(home, offer, now)) return null
 
   const lastTick = { id: now.newId(), at: now.at, date: now.date }
   const { id: stepId, text, minutes, roomName } = offer
@@ -68,10 +81,11 @@ function eraseTick(home: Home, tickId: string, now: Moment): Change[] {
 }
 
 /** Unticking on a later day leaves the old heart. */
-export function untickStep(home: Home, step: Step, now: Moment): Change[] {
+export function untickStep(home: Home, shown: Step, now: Moment): Change[] {
+  const { lastTick, ...step } = home.get('step', shown.id) ?? shown
   return [
-    { kind: 'step', data: { ...step, lastTick: undefined } },
-    ...(step.lastTick?.date === now.date ? eraseTick(home, step.lastTick.id, now) : []),
+    { kind: 'step', data: step },
+    ...(lastTick && lastTick.date >= now.date ? eraseTick(home, lastTick.id, now) : []),
   ]
 }
 
@@ -80,8 +94,7 @@ export function undoTick(home: Home, tickId: string, now: Moment): Change[] {
   const changes = eraseTick(home, tickId, now)
   const step = home.get('step', home.get('tick', tickId)?.stepId ?? '')
   if (step?.lastTick?.id !== tickId) return changes
-  const progress = findProgress(home, step.id, now.date)
-  const storedByTick = progress?.steps.length === 1 && step.text === progress.task.title
-  const deletedAt = storedByTick ? now.at : step.deletedAt
+  const progress = findProgress(home, step.taskId, now.date)
+  const deletedAt = progress && isOnlyTitle(progress, step) ? now.at : step.deletedAt
   return [{ kind: 'step', data: { ...step, lastTick: undefined, deletedAt } }, ...changes]
 }
