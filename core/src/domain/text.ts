@@ -6,6 +6,16 @@ export const TEXT_LIMITS = { room: 40, task: 80, step: 120 } as const
 const HALF_EMOJI = /[\uD800-\uDFFF]/gu
 const VISIBLE = /[^\s\p{Cc}\p{Cf}\p{Default_Ignorable_Code_Point}\u2800]/u
 
+/** Blanks that `trim` leaves. Joiners, tags and variation selectors are parts of emoji, and stay. */
+const BLANK = /[\s\u00AD\u115F\u1160\u180E\u200B\u200E\u200F\u2060\u2800\u3164\uFFA0]/
+
+function trimBlanks(text: string): string {
+  let [start, end] = [0, text.length]
+  while (start < end && BLANK.test(text.charAt(start))) start += 1
+  while (start < end && BLANK.test(text.charAt(end - 1))) end -= 1
+  return text.slice(start, end)
+}
+
 /** Length in code points, so that an emoji counts as one. */
 export function textLength(text: string): number {
   return Array.from(text).length
@@ -19,11 +29,8 @@ export type CheckedText = { ok: true; text: string } | { ok: false; problem: str
 
 /** Tidies what someone typed or pasted, or says kindly why it cannot be kept. */
 export function checkText(typed: string, limit: number): CheckedText {
-  const text = typed
-    .replace(HALF_EMOJI, '')
-    .replace(/[\s\p{Cc}]+/gu, ' ')
-    .trim()
-    .normalize('NFC')
+  const oneLine = typed.replace(HALF_EMOJI, '').replace(/[\s\p{Cc}]+/gu, ' ')
+  const text = trimBlanks(oneLine).normalize('NFC')
   if (!VISIBLE.test(text)) return { ok: false, problem: 'Type a word or two first.' }
   const over = textLength(text) - limit
   if (over > 0) {

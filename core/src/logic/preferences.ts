@@ -76,6 +76,7 @@ export function answerQuestion(
   choices: readonly string[],
   timezone: string,
 ): Change[] {
+  if (choices.length === 0 && !home.get('answer', key)) return []
   const value = choices.join(',')
   const changes: Change[] = [{ kind: 'answer', data: { id: key, value } }]
   if (key === 'energy') {

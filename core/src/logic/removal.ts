@@ -1,9 +1,10 @@
 /** Removing rooms, tasks and steps, and bringing back exactly what one removal took. */
 import type { Home } from '../domain/home'
 import type { Change, Room, Step, Task } from '../domain/records'
-import { dayOf, daysBetween, type Moment } from './days'
 import type { Day } from '../domain/values'
+import { dayOf, shiftDay, type Moment } from './days'
 import { isKept } from './progress'
+import { findRoom } from './rooms'
 
 export const RESTORE_DAYS = 30
 
@@ -34,7 +35,9 @@ function remove(records: readonly Removable[], now: Moment): Removal {
   return { id, changes: marked(records, now.at, id) }
 }
 
-export function removeRoom(home: Home, room: Room, now: Moment): Removal {
+/** It reads the room again, since a sync may have changed it while the user was confirming. */
+export function removeRoom(home: Home, shown: Room, now: Moment): Removal {
+  const room = home.get('room', shown.id) ?? shown
   const tasks = home.tasksIn(room.id).filter(isKept)
   return remove(
     [...tasks.map((data) => ({ kind: 'task' as const, data })), { kind: 'room', data: room }],
@@ -42,7 +45,8 @@ export function removeRoom(home: Home, room: Room, now: Moment): Removal {
   )
 }
 
-export function removeTask(home: Home, task: Task, now: Moment): Removal {
+export function removeTask(home: Home, shown: Task, now: Moment): Removal {
+  const task = home.get('task', shown.id) ?? shown
   const { id, changes } = remove([{ kind: 'task', data: task }], now)
   const room = home.get('room', task.roomId)
   // A room that shows only because of its tasks must not vanish along with the last one.
@@ -72,10 +76,12 @@ export function restore(home: Home, removalId: string): Change[] {
 
 /** One item for each removal, newest first. Steps wait out of sight while their task is removed. */
 export function recentlyRemoved(home: Home, today: Day): RemovedItem[] {
+  const earliest = shiftDay(today, -RESTORE_DAYS)
   const items = new Map<string, RemovedItem>()
   for (const { kind, data } of removedRecords(home)) {
     const { removalId, deletedAt = 0 } = data
-    if (!removalId || daysBetween(dayOf(deletedAt), today) > RESTORE_DAYS) continue
+    if (!removalId || dayOf(deletedAt) < earliest) continue
+    if (kind === 'room' && findRoom(home, data.id)) continue
     if (kind === 'step' && !isKept(home.get('task', data.taskId) ?? data)) continue
     const first = items.get(removalId)
     const name = kind === 'room' ? data.name : kind === 'task' ? data.title : data.text

@@ -5,8 +5,8 @@ import type { Moment } from './days'
 import type { TaskProgress } from './progress'
 import { removeSteps } from './removal'
 
-/** Room for twenty moves into one spot before any other step is rewritten. */
-const ORDER_GAP = 2 ** 20
+/** Room for 32 moves into one spot before any other step is rewritten. */
+const ORDER_GAP = 2 ** 32
 
 export const STEP_DEFAULTS = { minutes: 3, visualImpact: 3 }
 
@@ -46,18 +46,21 @@ export function replaceOpenSteps(
   return [...appendSteps(progress, drafts, now), ...removeSteps(progress.openSteps, now).changes]
 }
 
+/**
+ * Writes only the moved step, since rewriting another could undo its tick on a second device.
+ * Where the gap has run out, as few of the following steps as possible move along.
+ */
 export function moveStep(steps: readonly Step[], from: number, to: number): Change[] {
   const moved = steps[from]
   if (!moved || !steps[to] || from === to) return []
   const others = steps.filter((step) => step !== moved)
   const before = others[to - 1]?.order ?? (others[0]?.order ?? 0) - 2 * ORDER_GAP
-  const after = others[to]?.order ?? before + 2 * ORDER_GAP
-  if (after - before > 1) {
-    return [{ kind: 'step', data: { ...moved, order: Math.floor((before + after) / 2) } }]
-  }
-  others.splice(to, 0, moved)
-  return others.map((step, index) => ({
+  const following = others.slice(to)
+  const staying = following.find((step, index) => step.order - before > index + 1)
+  const placed = [moved, ...following.slice(0, staying && following.indexOf(staying))]
+  const gap = staying ? Math.floor((staying.order - before) / (placed.length + 1)) : ORDER_GAP
+  return placed.map((step, index) => ({
     kind: 'step',
-    data: { ...step, order: ORDER_GAP * (index + 1) },
+    data: { ...step, order: before + gap * (index + 1) },
   }))
 }
