@@ -1,5 +1,4 @@
 /** Turns typed text into words that search knows, each with the part that it plays in a title. */
-import { stemmer } from 'stemmer'
 import { NOT_HOUSEWORK } from '../data/vocabulary/elsewhere'
 import { ASIDES, FILLERS, LINKS, QUALITIES } from '../data/vocabulary/grammar'
 import { BROAD_THINGS, CHORES, DETAILS, PLACES, THINGS } from '../data/vocabulary/household'
@@ -35,8 +34,12 @@ function alone(entries: readonly string[]): string[][] {
   return entries.map((entry) => [entry])
 }
 
+/** Most of the library is like this, and folding it would only slow the index down. */
+const PLAIN_WORDS = /^[A-Za-z]+(?: [A-Za-z]+)*$/
+
 /** Punctuation between words reads as "and". A possessive keeps its "'s". */
 export function splitWords(text: string): string[] {
+  if (PLAIN_WORDS.test(text)) return text.toLowerCase().split(' ')
   return (
     foldText(text)
       .replace(/\b(?:w\/|b4\b)/g, ' for ')
@@ -47,14 +50,20 @@ export function splitWords(text: string): string[] {
   )
 }
 
-/** Only verbs are stemmed: a bed is not bedding, and books are not bookings. */
+/** Only verbs lose an ending: a bed is not bedding, and books are not bookings. */
 const CONJUGATED: readonly Role[] = ['cleaning', 'tidying', 'narrow', 'chore']
 
+const OPENING_LENGTH = 6
 const TAKES_ES = /(?:[sx]|[cs]h|to)$/
-const HAS_VERB_ENDING = /(?:ing|ed)\b/
+const VERB_ENDING = /(?:ing|ed)\b/
 
-function stemOf(entry: string): string {
-  return entry.split(' ').map(stemmer).join(' ')
+/** What a verb could be without its ending: "cleaning", "wiping down", "mopped", "emptied". */
+function baseForms(typed: string): string[] {
+  return [
+    typed.replace(VERB_ENDING, ''),
+    typed.replace(VERB_ENDING, 'e'),
+    typed.replace(/(.)\1(?:ing|ed)\b/, '$1').replace(/ied\b/, 'y'),
+  ].map((form) => form.replaceAll(' ', ''))
 }
 
 /** What a spelling could be in the other number: its singulars, or its plurals. */
@@ -76,10 +85,9 @@ function unlisted(spelling: string): Word {
 
 export class Lexicon {
   private readonly bySpelling = new Map<string, Word>()
-  private readonly byStem = new Map<string, Word>()
 
-  /** The middle words of three-word entries, which spare most words a third look-up. */
-  private readonly middles = new Set<string | undefined>()
+  /** How entries start, which rules out most pairs of words with one look-up. */
+  private readonly openings = new Set<string>()
 
   constructor() {
     this.learn('cleaning', CLEANING_VERBS)
@@ -98,17 +106,13 @@ export class Lexicon {
     this.learn('unknown', alone(OTHER_VERBS.filter((verb) => !this.find(verb))))
   }
 
-  /** The first meaning given to a spelling or a stem stays. */
+  /** The first meaning given to a spelling stays. */
   private learn(role: Role, groups: readonly (readonly string[])[]): void {
-    const isConjugated = CONJUGATED.includes(role)
     groups.forEach((group) => {
       group.forEach((entry) => {
-        const parts = entry.split(' ')
-        if (parts.length === 3) this.middles.add(parts[1])
-        const word: Word = { spelling: parts.join(''), term: group[0] ?? entry, role }
+        const word: Word = { spelling: entry.replaceAll(' ', ''), term: group[0] ?? entry, role }
+        this.openings.add(word.spelling.slice(0, OPENING_LENGTH))
         if (!this.bySpelling.has(word.spelling)) this.bySpelling.set(word.spelling, word)
-        const stem = isConjugated && stemOf(entry)
-        if (stem && !this.byStem.has(stem)) this.byStem.set(stem, word)
       })
     })
   }
@@ -118,10 +122,11 @@ export class Lexicon {
     const read = phrases.map((phrase) => this.read(splitWords(phrase)))
     const known = (word: Word, role: Role): Word => {
       if (word.role !== 'unknown') return word
-      if (!this.find(word.spelling)) this.learn(role, [[word.spelling]])
-      return this.find(word.spelling) ?? word
+      const learned = this.find(word.spelling)
+      if (!learned) this.learn(role, [[word.spelling]])
+      return learned ?? { spelling: word.spelling, term: word.term, role }
     }
-    read.flatMap((words) => words.slice(-1)).forEach((last) => known(last, 'thing'))
+    read.forEach((words) => words.slice(-1).forEach((last) => known(last, 'thing')))
     return read.map((words) => words.map((word) => known(word, 'detail')))
   }
 
@@ -134,25 +139,36 @@ export class Lexicon {
     const spelling = typed.replace(/'s$|[ ']/g, '')
     const listed = this.bySpelling.get(spelling)
     if (listed) return listed
-    const other = otherNumbers(spelling).find((form) => this.bySpelling.has(form))
-    const word = other
-      ? this.bySpelling.get(other)
-      : HAS_VERB_ENDING.test(typed) && this.byStem.get(stemOf(typed))
+    let word: Word | undefined
+    for (const form of otherNumbers(spelling)) word ??= this.bySpelling.get(form)
+    if (!word && VERB_ENDING.test(typed)) {
+      word = baseForms(typed)
+        .map((form) => this.bySpelling.get(form))
+        .find((verb) => verb && CONJUGATED.includes(verb.role))
+    }
     return word ? { spelling, term: word.term, role: word.role } : undefined
   }
 
-  /** Takes the longest entry at each point, and leaves out fillers. */
+  private mayJoin(first: string, second: string | undefined): boolean {
+    if (second === undefined) return false
+    const joined = first + second
+    if (joined.length <= OPENING_LENGTH || /(?:ing|ed|'s)$/.test(first)) return true
+    return this.openings.has(joined.slice(0, OPENING_LENGTH))
+  }
+
+  /** Takes the longest entry at each point, of up to three words, and leaves out fillers. */
   read(typed: readonly string[]): Word[] {
     const words: Word[] = []
     let at = 0
     while (at < typed.length) {
-      let end = Math.min(at + (this.middles.has(typed[at + 1]) ? 3 : 2), typed.length)
-      let word = this.find(typed.slice(at, end).join(' '))
-      while (!word && end > at + 1) {
-        end -= 1
+      const first = typed[at] ?? ''
+      let end = this.mayJoin(first, typed[at + 1]) ? Math.min(at + 3, typed.length) : at + 1
+      let word: Word | undefined
+      for (; end > at + 1; end--) {
         word = this.find(typed.slice(at, end).join(' '))
+        if (word) break
       }
-      word ??= unlisted(typed[at] ?? '')
+      word ??= this.bySpelling.get(first) ?? this.find(first) ?? unlisted(first)
       if (word.role !== 'filler') words.push(word)
       at = end
     }
