@@ -1,4 +1,4 @@
-/** Accounts and server functions. The Firebase SDK is loaded on first use, after the first screen. */
+/** What the app asks of accounts and server functions. */
 import type { CallServer } from '@sunpatch/core'
 import type { FirebaseOptions } from 'firebase/app'
 import type { Auth } from 'firebase/auth'
@@ -26,16 +26,6 @@ export interface Backend {
 }
 
 export type LoadBackend = () => Promise<Backend>
-
-/** A load that did not arrive is tried again at the next use. */
-export function lazyBackend(setUp: () => Promise<FirebaseSetup>): LoadBackend {
-  let backend: Backend | undefined
-  return async () => {
-    if (backend) return backend
-    const [{ connectFirebase }, setup] = await Promise.all([import('./firebase'), setUp()])
-    return (backend ??= connectFirebase(setup))
-  }
-}
 
 export function errorCode(error: unknown): string | undefined {
   return error instanceof Object && 'code' in error ? String(error.code) : undefined

@@ -4,7 +4,7 @@ import type { TextInput as NativeInput } from 'react-native'
 import { TextInput, type TextInputProps } from 'react-native-paper'
 import { Announced } from './Announced'
 import { Column, Row } from './Layout'
-import { font, paletteStyles, radius, textSize } from './theme'
+import { font, paletteStyles, radius, space, textSize } from './theme'
 import { Words } from './Words'
 
 interface Props extends Omit<TextInputProps, 'label' | 'error' | 'ref'> {
@@ -44,7 +44,7 @@ export function Field({ label, problem, end, besideLabel, wraps, ...input }: Pro
           aria-invalid={problem !== undefined}
           error={problem !== undefined}
           style={styles.input}
-          contentStyle={styles.text}
+          contentStyle={[styles.text, wraps && styles.wrapped]}
           outlineStyle={styles.outline}
         />
         {end}
@@ -64,5 +64,6 @@ const useStyles = paletteStyles((palette) => ({
   label: { flexGrow: 1 },
   input: { flex: 1, backgroundColor: palette.card },
   text: { fontFamily: font.medium, fontSize: textSize(17), fieldSizing: 'content' },
+  wrapped: { paddingTop: space.l, paddingBottom: space.l },
   outline: { borderRadius: radius.card },
 }))

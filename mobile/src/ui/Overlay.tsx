@@ -24,9 +24,11 @@ export function Overlay({ title, onDismiss, children }: Props): ReactElement {
 
   const layer = (
     <View
+      // A browser's focus lands here first, not on a button that is still sliding in.
+      tabIndex={-1}
       accessibilityViewIsModal
       onAccessibilityEscape={onDismiss}
-      style={[StyleSheet.absoluteFill, { backgroundColor: usePalette().scrim }]}
+      style={[StyleSheet.absoluteFill, { backgroundColor: usePalette().scrim, outlineWidth: 0 }]}
     >
       <View
         style={StyleSheet.absoluteFill}

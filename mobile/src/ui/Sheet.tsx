@@ -68,6 +68,9 @@ export function Sheet({ title, onClose, unsaved, tall, children }: Props): React
           enableDynamicSizing={!tall}
           enablePanDownToClose={!unsaved}
           enableContentPanningGesture={false}
+          // Over-drag pads the sheet below the screen, and a browser scrolls into that padding.
+          enableOverDrag={false}
+          overDragResistanceFactor={0}
           topInset={insets.top + space.xl}
           animationConfigs={SLIDE}
           keyboardBlurBehavior="restore"

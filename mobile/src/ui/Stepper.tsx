@@ -47,5 +47,5 @@ export function Stepper({ value, most, shown, less, more, onChange }: Props): Re
 
 const useStyles = paletteStyles((palette) => ({
   stepper: { alignSelf: 'flex-start', borderRadius: radius.pill, backgroundColor: palette.tint },
-  value: { minWidth: 60 },
+  value: { minWidth: 56 },
 }))

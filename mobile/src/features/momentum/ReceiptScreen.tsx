@@ -11,7 +11,7 @@ import { CalmCard } from '../../ui/CalmCard'
 import { Card } from '../../ui/Card'
 import { Bar } from '../../ui/Headers'
 import { Icon } from '../../ui/Icon'
-import { HeartIcon, ShareIcon } from '../../ui/icons'
+import { CheckIcon, HeartIcon, ShareIcon } from '../../ui/icons'
 import { Column, Row } from '../../ui/Layout'
 import { Mark } from '../../ui/Mark'
 import { goToToday, useGo } from '../../ui/routes'
@@ -89,11 +89,9 @@ function Slip({
       </Column>
       <Divider bold />
       {ticks.slice(0, MOST_LINES).map((tick) => (
-        <Row key={tick.id} gap="l" style={styles.line}>
+        <Row key={tick.id} gap="m">
+          <Icon shape={CheckIcon} size={18} />
           <Words>{tick.text}</Words>
-          <Words as="note" style={styles.amount}>
-            {tick.minutes} min
-          </Words>
         </Row>
       ))}
       {ticks.length > MOST_LINES && (

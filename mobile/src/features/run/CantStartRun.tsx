@@ -1,16 +1,15 @@
 /** "can't start?": exactly one micro-task, with two more ways in. */
-import { cantStartOffer, newTimer, startTimer, type Offer } from '@sunpatch/core'
+import { cantStartOffer, newTimer, SOMETHING_ELSE, startTimer, type Offer } from '@sunpatch/core'
 import { useState, type ReactElement } from 'react'
 import { useActions, useHome, usePreferences } from '../../store/homeStore'
 import { Button } from '../../ui/Button'
-import { Bar } from '../../ui/Headers'
-import { ArmchairIcon, CheckIcon, FootprintsIcon, LayersIcon, PlayIcon } from '../../ui/icons'
+import { CheckIcon, PlayIcon } from '../../ui/icons'
 import { Row } from '../../ui/Layout'
 import { useGo } from '../../ui/routes'
 import { Screen } from '../../ui/Screen'
 import { partOf } from '../../ui/wording'
-import { RUN_WORDS } from './modes'
 import { OfferFacts } from './OfferFacts'
+import { RunBar } from './RunBar'
 import { SingleStep } from './SingleStep'
 import { useDone } from './useDone'
 import { draftRun } from './useOpenRun'
@@ -47,7 +46,7 @@ export function CantStartRun({
 
   return (
     <Screen
-      header={<Bar title={RUN_WORDS.cantStart.title} />}
+      header={<RunBar control={control} />}
       footer={
         <>
           {!started && (
@@ -84,16 +83,15 @@ export function CantStartRun({
         <OfferFacts offer={smaller.shown} centered />
       </SingleStep>
       {started ? (
-        <Button look="quiet" label="I'm done for now" onPress={control.stop} />
+        <Button look="quiet" label="I did something else" onPress={() => done(SOMETHING_ELSE)} />
       ) : (
         <Row centered wrap>
           <Button
             look="chip"
-            icon={walk.seated ? FootprintsIcon : ArmchairIcon}
             label={walk.seated ? 'I can get up' : "From where I'm sitting"}
             onPress={() => offerAnother(!walk.seated)}
           />
-          <Button look="chip" icon={LayersIcon} label="It's all too much" onPress={openOneKind} />
+          <Button look="chip" label="It's all too much" onPress={openOneKind} />
         </Row>
       )}
     </Screen>

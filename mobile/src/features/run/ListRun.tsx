@@ -4,7 +4,6 @@ import type { ReactElement } from 'react'
 import { Announced } from '../../ui/Announced'
 import { Button } from '../../ui/Button'
 import { Card } from '../../ui/Card'
-import { Bar } from '../../ui/Headers'
 import { CheckIcon, PlayIcon, TimerIcon } from '../../ui/icons'
 import { Column, Row } from '../../ui/Layout'
 import { useGo } from '../../ui/routes'
@@ -13,6 +12,7 @@ import { partOf, whereAndHowLong } from '../../ui/wording'
 import { Words } from '../../ui/Words'
 import { usePremiumAction } from '../premium/usePremiumAction'
 import { RUN_WORDS } from './modes'
+import { RunBar } from './RunBar'
 import { RunChecklist } from './RunChecklist'
 import { RunTimer } from './RunTimer'
 import { useDone } from './useDone'
@@ -22,7 +22,7 @@ import { useSmaller } from './useSmaller'
 export function ListRun({ control, offer }: { control: RunControl; offer: Offer }): ReactElement {
   const go = useGo()
   const { run, finished, begun } = control
-  const { title, opening } = RUN_WORDS[run.mode]
+  const { opening } = RUN_WORDS[run.mode]
   const smaller = useSmaller(offer)
   const done = useDone(control.tick)
   const panicMode = usePremiumAction(() => go.navigate('PanicMode'))
@@ -41,12 +41,7 @@ export function ListRun({ control, offer }: { control: RunControl; offer: Offer 
 
   return (
     <Screen
-      header={
-        <Bar
-          title={title}
-          end={begun && <Button look="link" label="Finish" limited onPress={control.stop} />}
-        />
-      }
+      header={<RunBar control={control} />}
       footer={
         waitsForStart ? (
           <Button icon={PlayIcon} label="Start" onPress={() => control.moveTimer(startTimer)} />

@@ -64,7 +64,7 @@ export function StepSheet({ progress, stepId, onClose }: Props): ReactElement {
         enterKeyHint="done"
         onSubmitEditing={save}
       />
-      <Row wrap gap="l">
+      <Row wrap gap="m">
         <Section label="Minutes">
           <MinutesStepper minutes={minutes} onChange={setMinutes} />
         </Section>

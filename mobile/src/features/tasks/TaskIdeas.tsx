@@ -7,15 +7,16 @@ import { IdeaChips } from '../../ui/IdeaChips'
 interface Props {
   room: Room
   label?: string
+  most?: number
   onAdded?: () => void
 }
 
-export function TaskIdeas({ room, label, onAdded }: Props): ReactElement {
+export function TaskIdeas({ room, label, most, onAdded }: Props): ReactElement {
   const { addTask } = useActions()
   return (
     <IdeaChips
       label={label}
-      ideas={suggestTasks(useHome().home, room, usePreferences())}
+      ideas={suggestTasks(useHome().home, room, usePreferences()).slice(0, most)}
       onAdd={(task) => {
         addTask(room.id, draftFromLibrary(task))
         onAdded?.()

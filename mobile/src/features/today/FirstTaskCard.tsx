@@ -10,7 +10,7 @@ export function FirstTaskCard({ room }: { room: Room }): ReactElement {
   const [typing, setTyping] = useState(false)
   return (
     <CalmCard title="Pick one thing" text={`Ideas for ${room.name}. Each comes in small steps.`}>
-      <TaskIdeas room={room} />
+      <TaskIdeas room={room} most={4} />
       <Button look="link" label="Type my own" onPress={() => setTyping(true)} />
       {typing && <AddTaskSheet room={room} onClose={() => setTyping(false)} />}
     </CalmCard>
