@@ -29,7 +29,7 @@ const ANSWERS: [QuestionKey, string[]][] = [
 ]
 
 /** Steps done on each day, a week to a group. The last digit is today. */
-const STEPS_PER_DAY = '2010030 0421005 0000100 3026120 1200740 0530214 2'
+const STEPS_PER_DAY = '2000030 0021000 0000100 3026121 1200040 0530214 2'
 
 const DEVICE_ID = '5a3b1e00-0000-4000-8000-ffff00000000'
 const MINUTE_MS = 60_000

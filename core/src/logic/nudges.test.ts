@@ -68,7 +68,7 @@ describe('planNudges', () => {
     expect(plan('2026-09-15T10:00', { lastNudge })[0]?.date).toBe('2026-09-16')
   })
 
-  it('stays at 18:00 in Berlin when the clocks change', () => {
+  it('Clock change: a nudge stays at 18:00 in Berlin', () => {
     travelTo('Europe/Berlin')
     expect(plan('2026-10-24T12:00').slice(0, 2)).toMatchObject([
       { date: '2026-10-24', time: '18:00', at: Date.parse('2026-10-24T16:00Z') },

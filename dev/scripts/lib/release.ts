@@ -39,15 +39,18 @@ function total(sizes: number[]): number {
   return sizes.reduce((sum, size) => sum + size, 0)
 }
 
-/** Sizes in bytes of the app that `buildApp` made last. */
-export function measureApp(): { androidBytecode: number; firstWebScriptsGzip: number } {
-  const bytecode = filesUnder(path.join(APP_FOLDER, '_expo/static/js/android'))
-  const page = readFileSync(path.join(APP_FOLDER, 'index.html'), 'utf8')
+/** Sizes in bytes of an export, by default the one that `buildApp` made last. */
+export function measureApp(folder = APP_FOLDER): {
+  androidBytecode: number
+  firstWebScriptsGzip: number
+} {
+  const bytecode = filesUnder(path.join(folder, '_expo/static/js/android'))
+  const page = readFileSync(path.join(folder, 'index.html'), 'utf8')
   const scripts = page.match(/(?<=<script src=")[^"]+/g) ?? []
   return {
     androidBytecode: total(bytecode.map((file) => statSync(file).size)),
     firstWebScriptsGzip: total(
-      scripts.map((source) => gzipSync(readFileSync(path.join(APP_FOLDER, source))).length),
+      scripts.map((source) => gzipSync(readFileSync(path.join(folder, source))).length),
     ),
   }
 }

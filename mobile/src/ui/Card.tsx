@@ -75,5 +75,5 @@ const useStyles = paletteStyles((palette) => ({
     borderBottomRightRadius: radius.card,
   },
   padded: { padding: space.l },
-  section: { marginTop: space.xs },
+  section: { marginTop: space.s },
 }))

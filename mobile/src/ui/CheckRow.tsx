@@ -39,7 +39,7 @@ const useStyles = paletteStyles((palette) => ({
     flexGrow: 1,
     flexShrink: 1,
     paddingLeft: space.l,
-    paddingRight: space.s,
+    paddingRight: space.m,
     paddingVertical: space.m,
     outlineOffset: -2,
   },

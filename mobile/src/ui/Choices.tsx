@@ -2,8 +2,6 @@
 import type { ReactElement } from 'react'
 import type { ViewStyle } from 'react-native'
 import { Section } from './Card'
-import { Icon } from './Icon'
-import { CheckIcon } from './icons'
 import { Row } from './Layout'
 import { Tappable } from './Tappable'
 import { paletteStyles, radius, space } from './theme'
@@ -21,7 +19,7 @@ interface Props<T> {
 export function Choices<T>({ label, options, chosen, perRow, onChoose }: Props<T>): ReactElement {
   const styles = useStyles()
   const cell: ViewStyle | undefined = perRow
-    ? { flexGrow: 1, minWidth: `${85 / perRow}%` }
+    ? { flexGrow: 1, minWidth: `${85 / perRow}%`, paddingHorizontal: space.xs }
     : undefined
   return (
     <Section label={label}>
@@ -36,10 +34,9 @@ export function Choices<T>({ label, options, chosen, perRow, onChoose }: Props<T
               onPress={() => onChoose(option.value)}
               style={[styles.chip, cell, checked && styles.chosen]}
             >
-              <Row gap="xs" centered>
-                {checked && <Icon shape={CheckIcon} size={14} />}
-                <Words as="strongNote">{option.label}</Words>
-              </Row>
+              <Words as="strongNote" tone={checked ? 'onAction' : 'ink'} centered>
+                {option.label}
+              </Words>
             </Tappable>
           )
         })}
@@ -53,15 +50,9 @@ const useStyles = paletteStyles((palette) => ({
     borderRadius: radius.pill,
     borderWidth: 1,
     borderColor: palette.outline,
-    paddingHorizontal: 20,
+    paddingHorizontal: space.l,
     paddingVertical: space.xs,
     backgroundColor: palette.card,
   },
-  // Less padding makes room for the check, so that choosing moves no chip.
-  chosen: {
-    borderWidth: 2,
-    borderColor: palette.action,
-    paddingHorizontal: 10,
-    backgroundColor: palette.tint,
-  },
+  chosen: { borderColor: palette.action, backgroundColor: palette.action },
 }))

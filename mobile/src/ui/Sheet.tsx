@@ -29,6 +29,8 @@ interface Props {
   unsaved?: boolean
   /** Full height, for content that grows and shrinks as the user types. */
   tall?: boolean
+  /** Stays in view at the foot of a tall sheet. */
+  footer?: ReactNode
   children: ReactNode
 }
 
@@ -46,9 +48,10 @@ const SHEET_INPUT: ContextType<typeof InputContext> =
         ),
       }
 
-export function Sheet({ title, onClose, unsaved, tall, children }: Props): ReactElement {
+export function Sheet({ title, onClose, unsaved, tall, footer, children }: Props): ReactElement {
   const styles = useStyles()
   const insets = useSafeAreaInsets()
+  const lastContent = [styles.content, { paddingBottom: insets.bottom + space.l }]
   const [asking, setAsking] = useState(false)
 
   function dismiss(): void {
@@ -79,7 +82,7 @@ export function Sheet({ title, onClose, unsaved, tall, children }: Props): React
           onClose={onClose}
         >
           <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-            <View style={[styles.content, { paddingBottom: insets.bottom + space.l }]}>
+            <View style={lastContent}>
               <Row style={styles.heading}>
                 <Words as="step" role="heading" aria-level={1}>
                   {title}
@@ -89,6 +92,7 @@ export function Sheet({ title, onClose, unsaved, tall, children }: Props): React
               <InputContext value={SHEET_INPUT}>{children}</InputContext>
             </View>
           </BottomSheetScrollView>
+          {footer ? <View style={[lastContent, styles.footer]}>{footer}</View> : null}
         </BottomSheet>
       </Overlay>
       {asking && (
@@ -127,5 +131,6 @@ const useStyles = paletteStyles((palette) => ({
   handle: { alignItems: 'center', paddingVertical: space.m },
   grip: { width: 36, height: 4, borderRadius: 2, backgroundColor: palette.outline },
   heading: { justifyContent: 'space-between' },
+  footer: { paddingTop: space.s },
   content: { gap: space.m, paddingHorizontal: space.l },
 }))

@@ -12,7 +12,7 @@ import { Words } from './Words'
 const PLAIN_MS = 5_000
 const UNDO_MS = 10_000
 
-const useSnack = create<{ text: string; undo?: () => void } | null>(() => null)
+const useSnack = create<{ text: string; undo?: () => void; follows?: boolean } | null>(() => null)
 let timeout: ReturnType<typeof setTimeout> | undefined
 
 export function hideSnack(): void {
@@ -24,6 +24,16 @@ export function showSnack(text: string, undo?: () => void): void {
   clearTimeout(timeout)
   timeout = setTimeout(hideSnack, undo ? UNDO_MS : PLAIN_MS)
   useSnack.setState({ text, undo }, true)
+}
+
+/** This one stays through a change of screen, so a deletion keeps its whole time for Undo. */
+export function showFollowingSnack(text: string, undo?: () => void): void {
+  showSnack(text, undo)
+  useSnack.setState({ follows: true })
+}
+
+export function leaveSnackBehind(): void {
+  if (!useSnack.getState()?.follows) hideSnack()
 }
 
 /** Each screen has a slot, so the message sits clear of that screen's buttons. */

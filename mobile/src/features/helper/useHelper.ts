@@ -3,7 +3,7 @@ import { AI_WAIT_MS, preferencesOf, type ReplyOf, type RequestOf } from '@sunpat
 import { useMutation, useQueryClient } from '@tanstack/react-query'
 import { useHomeStore } from '../../store/homeStore'
 import { useServices } from '../../store/services'
-import { ENTITLEMENT_QUERY } from '../premium/useEntitlement'
+import { ENTITLEMENT_QUERY } from '../premium/useEntitlementCheck'
 
 type Job = 'aiPlan' | 'aiPanic' | 'aiBreakdown' | 'aiScan'
 type Question<J extends Job> = Omit<RequestOf<J>, 'userId' | 'avoid'>

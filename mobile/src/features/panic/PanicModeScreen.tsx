@@ -53,6 +53,7 @@ export function PanicModeScreen(): ReactElement {
     >
       <Choices
         label="How long do you have?"
+        perRow={4}
         options={minuteChoices(PANIC_MINUTES)}
         chosen={minutes}
         onChoose={choose}

@@ -92,12 +92,14 @@ export function PlanScreen(): ReactElement {
     >
       <Choices
         label="Energy right now"
+        perRow={3}
         options={ENERGY_CHOICES}
         chosen={energy}
         onChoose={setEnergy}
       />
       <Choices
         label="Time you have"
+        perRow={4}
         options={minuteChoices(PLAN_MINUTES)}
         chosen={minutes}
         onChoose={setMinutes}

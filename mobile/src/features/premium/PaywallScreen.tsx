@@ -11,11 +11,9 @@ import { CameraIcon, HeartIcon, ListChecksIcon, SparklesIcon, TimerIcon } from '
 import { Column, Row } from '../../ui/Layout'
 import { goToToday, useGo, type ScreenProps } from '../../ui/routes'
 import { Screen } from '../../ui/Screen'
-import { showSnack } from '../../ui/Snack'
 import { Words } from '../../ui/Words'
 import { PlanOffer } from './PlanOffer'
-import { OUTCOME_WORDS } from './purchaseWords'
-import { useEntitlementCheck } from './useEntitlement'
+import { useEntitlementCheck } from './useEntitlementCheck'
 
 const BENEFITS = [
   { icon: SparklesIcon, text: 'A daily plan that fits your energy' },
@@ -28,13 +26,12 @@ const BENEFITS = [
 export function PaywallScreen({ route }: ScreenProps<'Paywall'>): ReactElement {
   const go = useGo()
   const premium = useHomeState((state) => state.premium)
-  const checking = useEntitlementCheck() && route.params?.afterSignIn
+  const afterSignIn = route.params?.afterSignIn
+  const checking = useEntitlementCheck() && afterSignIn
   const focused = useIsFocused()
 
   useEffect(() => {
-    if (!premium || !focused) return
-    goToToday(go)
-    showSnack(OUTCOME_WORDS.premium)
+    if (premium && focused) goToToday(go)
   }, [premium, focused, go])
 
   return (

@@ -20,8 +20,7 @@ import {
   purchaseTerms,
   STORE_UNREACHABLE,
 } from './purchaseWords'
-import { usePurchase } from './useEntitlement'
-import { useRestore } from './useRestore'
+import { usePurchase, useRestore } from './usePurchase'
 
 export function PlanOffer(): ReactElement {
   const go = useGo()

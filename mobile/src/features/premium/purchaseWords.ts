@@ -1,6 +1,7 @@
 /** What the app says about prices, and about how a purchase or a restore went. */
 import type { Product, ProductId } from '@sunpatch/core'
-import type { PurchaseOutcome } from './useEntitlement'
+
+export type PurchaseOutcome = 'premium' | 'nothing' | 'ended' | 'unverified' | 'otherAccount'
 
 export const PLAN_NAMES: Record<ProductId, string> = { monthly: 'Monthly', annual: 'Annual' }
 const PERIODS: Record<ProductId, string> = { monthly: 'month', annual: 'year' }

@@ -8,7 +8,7 @@ import { ArchiveIcon, ArchiveRestoreIcon, PencilIcon, TrashIcon } from '../../ui
 import { ListRow } from '../../ui/ListRow'
 import { RenameSheet } from '../../ui/RenameSheet'
 import { Sheet } from '../../ui/Sheet'
-import { showSnack } from '../../ui/Snack'
+import { showFollowingSnack } from '../../ui/Snack'
 import { counted } from '../../ui/wording'
 
 export type RoomAction = 'menu' | 'rename' | 'delete'
@@ -28,15 +28,16 @@ export function RoomActions({ room, action, onClose }: Props): ReactElement {
   function remove(): void {
     onClose()
     const removalId = removeRoom(room)
-    showSnack(`Deleted ${room.name}`, () => restore(removalId))
+    showFollowingSnack(`Deleted ${room.name}`, () => restore(removalId))
   }
 
   function archiveAll(archived: boolean): void {
     const moved = tasks.filter((task) => task.archived !== archived)
     onClose()
     setArchived(moved, archived)
-    showSnack(`${archived ? 'Put away' : 'Brought back'} ${counted(moved.length, 'task')}`, () =>
-      setArchived(moved, !archived),
+    showFollowingSnack(
+      `${archived ? 'Put away' : 'Brought back'} ${counted(moved.length, 'task')}`,
+      () => setArchived(moved, !archived),
     )
   }
 

@@ -17,6 +17,9 @@ import { RunChecklist } from './RunChecklist'
 import { draftRun } from './useOpenRun'
 import type { RunControl } from './useRun'
 
+/** Enough to tick what was in hand at the bell, and too few to read as a pile left over. */
+const STILL_TICKABLE = 3
+
 export function RunEnding({ control }: { control: RunControl }): ReactElement {
   const go = useGo()
   const { run, finished, timeIsUp } = control
@@ -78,8 +81,8 @@ export function RunEnding({ control }: { control: RunControl }): ReactElement {
         </Section>
       )}
       {left.length > 0 && (
-        <Section label="These can wait">
-          <RunChecklist control={control} offers={left} />
+        <Section label="Anything else to tick?">
+          <RunChecklist control={control} offers={left.slice(0, STILL_TICKABLE)} />
         </Section>
       )}
     </Screen>

@@ -14,7 +14,6 @@ import {
 import { moment } from '../../adapters/clock'
 import { useHomeStore } from '../../store/homeStore'
 import { useGo } from '../../ui/routes'
-import { hideSnack } from '../../ui/Snack'
 
 type ReadyMode = 'cantStart' | 'oneKind' | 'reset' | 'panic'
 
@@ -35,7 +34,6 @@ export function useOpenRun(): (mode: ReadyMode) => void {
   const store = useHomeStore()
   return (mode) => {
     const { home, notes } = store.getState()
-    hideSnack()
     go.navigate('Run', { run: notes.run?.mode === mode ? notes.run : draftRun(mode, home) })
   }
 }

@@ -1,5 +1,5 @@
 /** Scan my mess: a photo goes to the helper once, and a place to start comes back. */
-import { ONE_KIND_PASS } from '@sunpatch/core'
+import { ONE_KIND_PASS, TEXT_LIMITS, textLength } from '@sunpatch/core'
 import { useMutation, useQuery } from '@tanstack/react-query'
 import { useState, type ReactElement } from 'react'
 import { useServices } from '../../store/services'
@@ -20,6 +20,10 @@ const SIMPLE_START: Findings = {
   title: 'One kind of thing at a time',
   startHere: 'Any trash you can see from where you are',
   steps: ONE_KIND_PASS.slice(0, 4),
+}
+
+function titleFor(startHere: string): string {
+  return textLength(startHere) <= TEXT_LIMITS.task ? startHere : 'Steps from my photo'
 }
 
 export function ScanScreen({ route }: ScreenProps<'Scan'>): ReactElement {
@@ -44,7 +48,10 @@ export function ScanScreen({ route }: ScreenProps<'Scan'>): ReactElement {
     setFindings(undefined)
     helper.ask({ photo }, (answer) => {
       if (!answer) setFindings({ ...SIMPLE_START, fellBack: true })
-      else setFindings(answer.found ? { ...answer.found, title: 'Steps from my photo' } : 'noRoom')
+      else
+        setFindings(
+          answer.found ? { ...answer.found, title: titleFor(answer.found.startHere) } : 'noRoom',
+        )
     })
   }
 

@@ -10,7 +10,7 @@ import { ListRow } from '../../ui/ListRow'
 import { useGo } from '../../ui/routes'
 import { dateWithYear } from '../../ui/wording'
 import { PLAN_NAMES } from '../premium/purchaseWords'
-import { useRestore } from '../premium/useRestore'
+import { useRestore } from '../premium/usePurchase'
 
 export function SubscriptionSettings(): ReactElement {
   const go = useGo()

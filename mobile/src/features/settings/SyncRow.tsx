@@ -40,7 +40,9 @@ function exceptions({ refused, setAside }: ReplicaStatus): string[] {
       ? [`The server would not take ${names}${more}. That stays safe on this device.`]
       : []),
     ...(setAside > 0
-      ? [`${counted(setAside, 'stored piece')} could not be read, so I kept that aside untouched.`]
+      ? [
+          `${counted(setAside, 'stored piece')} on this device once could not be read. That is kept aside, untouched.`,
+        ]
       : []),
   ]
 }
@@ -59,7 +61,9 @@ export function SyncRow(): ReactElement {
   return (
     <ListRow
       icon={state === 'idle' || state === 'syncing' ? CloudIcon : CloudOffIcon}
-      title={state === 'idle' && notes.length > 0 ? 'Nearly everything is backed up' : title}
+      title={
+        state === 'idle' && status.refused.length > 0 ? 'Nearly everything is backed up' : title
+      }
       detail={[...notes, detail].join(' ')}
       onPress={syncNow}
     />

@@ -25,7 +25,7 @@ export function AddTaskSheet({ room, onClose }: Props): ReactElement {
   const title = useTypedText(TEXT_LIMITS.task)
 
   useEffect(() => {
-    const afterSlide = setTimeout(warmSearch, SLIDE_MS * 2)
+    const afterSlide = setTimeout(warmSearch, SLIDE_MS + 100)
     return () => clearTimeout(afterSlide)
   }, [])
 

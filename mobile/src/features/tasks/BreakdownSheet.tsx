@@ -76,7 +76,17 @@ export function BreakdownSheet({ task, onClose }: Props): ReactElement {
   }
 
   return (
-    <Sheet tall title="Break it down" unsaved={edited} onClose={onClose}>
+    <Sheet
+      tall
+      title="Break it down"
+      unsaved={edited}
+      footer={
+        drafts && (
+          <Button label="Save" disabled={drafts.length === 0} onPress={() => save(drafts)} />
+        )
+      }
+      onClose={onClose}
+    >
       <Words as="strong" tone="quiet">
         {task.title}
       </Words>
@@ -106,7 +116,6 @@ export function BreakdownSheet({ task, onClose }: Props): ReactElement {
               Saving replaces {counted(progress.openSteps.length, 'open step')}. Ticked steps stay.
             </Words>
           )}
-          <Button label="Save" disabled={drafts.length === 0} onPress={() => save(drafts)} />
         </>
       ) : (
         <HelperWaiting title="Finding small steps" onSkip={skipHelper} />

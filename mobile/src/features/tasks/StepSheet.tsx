@@ -14,7 +14,7 @@ import { Field } from '../../ui/Field'
 import { ArrowDownIcon, ArrowUpIcon, TrashIcon } from '../../ui/icons'
 import { Row } from '../../ui/Layout'
 import { Sheet } from '../../ui/Sheet'
-import { showSnack } from '../../ui/Snack'
+import { showFollowingSnack } from '../../ui/Snack'
 import { Stepper } from '../../ui/Stepper'
 import { useTypedText } from '../../ui/useTypedText'
 import { MinutesStepper } from './MinutesStepper'
@@ -51,7 +51,7 @@ export function StepSheet({ progress, stepId, onClose }: Props): ReactElement {
   function remove(removed: Step): void {
     onClose()
     const removalId = removeStep(removed)
-    showSnack('Deleted the step', () => restore(removalId))
+    showFollowingSnack('Deleted the step', () => restore(removalId))
   }
 
   return (

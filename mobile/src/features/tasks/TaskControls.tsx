@@ -16,7 +16,7 @@ import {
 } from '../../ui/icons'
 import { Column } from '../../ui/Layout'
 import { ListRow } from '../../ui/ListRow'
-import { showSnack } from '../../ui/Snack'
+import { showFollowingSnack } from '../../ui/Snack'
 import { space } from '../../ui/theme'
 import { Words } from '../../ui/Words'
 import { HelperPrivacy } from '../helper/HelperStates'
@@ -38,7 +38,7 @@ export function TaskControls({ progress, onAddStep }: Props): ReactElement {
 
   function remove(): void {
     const removalId = actions.removeTask(task)
-    showSnack(`Deleted ${task.title}`, () => actions.restore(removalId))
+    showFollowingSnack(`Deleted ${task.title}`, () => actions.restore(removalId))
   }
 
   return (

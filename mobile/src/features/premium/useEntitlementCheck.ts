@@ -1,11 +1,6 @@
-/** Keeps the cached entitlement fresh, and has the server verify what a store sold. */
-import { isInForce, type Billing, type Purchase, type ReplyOf } from '@sunpatch/core'
-import {
-  useMutation,
-  useQuery,
-  useQueryClient,
-  type UseMutationResult,
-} from '@tanstack/react-query'
+/** Keeps the cached entitlement fresh. */
+import { isInForce, type ReplyOf } from '@sunpatch/core'
+import { useQuery } from '@tanstack/react-query'
 import { useActions } from '../../store/homeStore'
 import { useServices } from '../../store/services'
 
@@ -42,26 +37,4 @@ export function useEntitlementCheck(): boolean {
     },
   })
   return isLoading && failureCount === 0
-}
-
-export type PurchaseOutcome = 'premium' | 'nothing' | 'ended' | 'unverified' | 'otherAccount'
-type AskStore = (billing: Billing) => Promise<Purchase | null>
-
-export function usePurchase(): UseMutationResult<PurchaseOutcome, Error, AskStore> {
-  const { account, call, billing } = useServices()
-  const { setEntitlement } = useActions()
-  const queries = useQueryClient()
-  return useMutation({
-    async mutationFn(askStore) {
-      const purchase = billing && (await askStore(billing))
-      if (!purchase || !account) return 'nothing'
-      const reply = await call('recordPurchase', { userId: account.id, proof: purchase.proof })
-      // An answer from before the purchase must not arrive after it.
-      await queries.cancelQueries(ENTITLEMENT_QUERY)
-      queries.setQueryData(ENTITLEMENT_QUERY.queryKey, reply)
-      setEntitlement(reply)
-      if (isInForce(reply.entitlement, reply.serverTime)) return 'premium'
-      return reply.outcome === 'recorded' ? 'ended' : reply.outcome
-    },
-  })
 }
