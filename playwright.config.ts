@@ -12,6 +12,7 @@ export default defineConfig({
   testDir: 'test/e2e',
   testMatch: '*.spec.ts',
   outputDir: `test-results/${stack.offset}`,
+  fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   // Browsers share the processor with the emulators, and a function's first call takes seconds.
   workers: '50%',
