@@ -14,6 +14,12 @@ test('onboarding picks up after a restart, with its answers', async ({ phone, pa
   await expect(phone.control('Guests are coming', 'radio')).toBeChecked()
 })
 
+test('a double tap on a chip answers one question', async ({ phone }) => {
+  await phone.control('Guests are coming', 'radio').dblclick()
+  await phone.tap('Skip')
+  await phone.sees('3 of 15')
+})
+
 test('the answers pick the first task, its digits and its coaching line', async ({ phone }) => {
   await phone.tap('Guests are coming', 'radio')
   await phone.tap('Choosing', 'radio')

@@ -8,6 +8,14 @@ import { TOURS } from './support/tour'
 // With nothing fading in, every colour is final when it is measured.
 test.use({ contextOptions: { reducedMotion: 'reduce' } })
 
+/** Buttons fade from one theme's color to the other's. */
+function settled(page: Page) {
+  return page.evaluate(async () => {
+    await new Promise((drawn) => requestAnimationFrame(() => requestAnimationFrame(drawn)))
+    for (const fade of document.getAnimations()) if (fade instanceof CSSTransition) fade.finish()
+  })
+}
+
 /** Words that reach past the window's sides, and targets too small for a thumb. */
 function misfits(page: Page) {
   return page.evaluate(() => {
@@ -15,7 +23,7 @@ function misfits(page: Page) {
       [...document.querySelectorAll<HTMLElement>(selector)].filter((element) =>
         element.checkVisibility(),
       )
-    const outside = shown('[dir="auto"]').filter((words) => {
+    const outside = shown('[dir=auto]:not(input)').filter((words) => {
       const { left, right } = words.getBoundingClientRect()
       return left < -1 || right > innerWidth + 1 || words.scrollWidth > words.clientWidth + 1
     })
@@ -32,6 +40,7 @@ for (const [who, tour] of Object.entries(TOURS)) {
     await tour(phone, async (stop) => {
       for (const colorScheme of ['dark', 'light'] as const) {
         await page.emulateMedia({ colorScheme })
+        await settled(page)
         const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze()
         const found = violations.flatMap(({ id, nodes }) =>
           nodes.map(({ html }) => `${id}: ${html}`),

@@ -3,7 +3,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
 import { useIsFocused } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import type { ReactElement, ReactNode } from 'react'
-import { Platform, StyleSheet, View } from 'react-native'
+import { Platform, StyleSheet, View, type ViewStyle } from 'react-native'
 import { MomentumScreen } from '../features/momentum/MomentumScreen'
 import { RoomScreen } from '../features/rooms/RoomScreen'
 import { RoomsScreen } from '../features/rooms/RoomsScreen'
@@ -40,7 +40,11 @@ function Rooms(): ReactElement {
 /** In a browser the other tabs are only covered, so the keyboard would still reach them. */
 function Scene({ children }: { children: ReactNode }): ReactElement {
   const covered = !useIsFocused() && Platform.OS === 'web'
-  return <View style={covered ? styles.covered : styles.scene}>{children}</View>
+  return <View style={[styles.scene, covered && styles.covered]}>{children}</View>
 }
 
-const styles = StyleSheet.create({ scene: { flex: 1 }, covered: { display: 'none' } })
+const styles = StyleSheet.create({
+  scene: { flex: 1 },
+  // Unlike `display: none`, this keeps the layout, so a list is not measured again on return.
+  covered: { contentVisibility: 'hidden' } as ViewStyle,
+})

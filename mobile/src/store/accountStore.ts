@@ -5,6 +5,7 @@ import { createStore, type StoreApi } from 'zustand'
 import { claimTab } from '../adapters/activeTab'
 import type { Account, LoadBackend } from '../adapters/backend'
 import { device, deviceValue } from '../adapters/device'
+import { forgetSharedFile } from '../adapters/sharing'
 import { createHomeStore, type HomeStore } from './homeStore'
 import type { Nudger } from './nudger'
 
@@ -69,6 +70,7 @@ export function createAccountStore(loadBackend: LoadBackend, nudger?: Nudger): A
       async leave(arrival) {
         const replica = get().opened?.replica
         if (replica && arrival === 'deleted') await eraseReplica(device, replica)
+        forgetSharedFile()
         await storedAccount.write(null)
         void Promise.allSettled([
           nudger?.cancel(),

@@ -1,7 +1,7 @@
 /** One user's store. Each sign-in makes a new one, so nothing carries over between accounts. */
-import { useIsFocused } from '@react-navigation/native'
+import { useNavigation } from '@react-navigation/native'
 import { preferencesOf, type Day, type Home, type Preferences, type Replica } from '@sunpatch/core'
-import { createContext, use, useMemo } from 'react'
+import { createContext, use, useCallback, useMemo, useSyncExternalStore } from 'react'
 import { createStore, useStore, type StoreApi } from 'zustand'
 import { answersSlice, type AnswersSlice } from './slices/answers'
 import { baseSlice, type BaseSlice } from './slices/base'
@@ -70,9 +70,21 @@ export function useHome(): { home: Home; today: Day } {
 
 /** For screens that stay mounted under others: they skip every change until they show again. */
 export function useHomeInView(): { home: Home; today: Day } {
-  const inView = useIsFocused()
-  useHomeState((state) => inView && state.home)
-  return { home: useHomeStore().getState().home, today: useHomeState((state) => state.today) }
+  const store = useHomeStore()
+  const navigation = useNavigation()
+  // `useIsFocused` would render the whole screen again at each coming and going.
+  const subscribe = useCallback(
+    (check: () => void) => {
+      const stops = [
+        store.subscribe(() => navigation.isFocused() && check()),
+        navigation.addListener('focus', check),
+      ]
+      return () => stops.forEach((stop) => stop())
+    },
+    [store, navigation],
+  )
+  const home = useSyncExternalStore(subscribe, () => store.getState().home)
+  return { home, today: useHomeState((state) => state.today) }
 }
 
 export function usePreferences(): Preferences {

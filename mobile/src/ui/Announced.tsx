@@ -9,11 +9,15 @@ interface Props {
   children: ReactNode
 }
 
+/** Waits its turn, so that it cuts off nothing. */
+export function announce(text: string): void {
+  AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true })
+}
+
 export function Announced({ text, onArrival, children }: Props): ReactElement {
   const said = useRef(onArrival ? null : text)
   useEffect(() => {
-    if (Platform.OS !== 'web' && said.current !== text)
-      AccessibilityInfo.announceForAccessibility(text)
+    if (Platform.OS !== 'web' && said.current !== text) announce(text)
     said.current = text
   }, [text])
   if (Platform.OS !== 'web') return <View>{children}</View>

@@ -75,5 +75,5 @@ const useStyles = paletteStyles((palette) => ({
     borderBottomRightRadius: radius.card,
   },
   padded: { padding: space.l },
-  section: { marginTop: space.s },
+  section: { maxWidth: '100%', marginTop: space.s },
 }))

@@ -36,8 +36,6 @@ export function CheckRow({ text, detail, checked, onToggle }: Props): ReactEleme
 
 const useStyles = paletteStyles((palette) => ({
   row: {
-    flexGrow: 1,
-    flexShrink: 1,
     paddingLeft: space.l,
     paddingRight: space.m,
     paddingVertical: space.m,

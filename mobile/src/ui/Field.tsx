@@ -22,7 +22,13 @@ interface Props extends Omit<TextInputProps, 'label' | 'error' | 'ref'> {
 export const InputContext = createContext<Pick<TextInputProps, 'render'>>({})
 
 // Phones read `submitBehavior`, and browsers `blurOnSubmit`.
-const WRAPPING = { multiline: true, submitBehavior: 'blurAndSubmit', blurOnSubmit: true } as const
+const WRAPPING = {
+  multiline: true,
+  // iOS lifts a field above the keyboard only if it does not scroll by itself.
+  scrollEnabled: false,
+  submitBehavior: 'blurAndSubmit',
+  blurOnSubmit: true,
+} as const
 
 export function Field({ label, problem, end, besideLabel, wraps, ...input }: Props): ReactElement {
   const styles = useStyles()
@@ -64,6 +70,6 @@ const useStyles = paletteStyles((palette) => ({
   label: { flexGrow: 1 },
   input: { flex: 1, backgroundColor: palette.card },
   text: { fontFamily: font.medium, fontSize: textSize(17), fieldSizing: 'content' },
-  wrapped: { paddingTop: space.l, paddingBottom: space.l },
+  wrapped: { lineHeight: textSize(23), paddingTop: space.l, paddingBottom: space.l },
   outline: { borderRadius: radius.card },
 }))

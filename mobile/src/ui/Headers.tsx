@@ -2,14 +2,14 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native'
 import { StatusBar, type StatusBarStyle } from 'expo-status-bar'
 import type { ReactElement, ReactNode } from 'react'
-import { View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { IconButton } from './IconButton'
 import { ChevronLeftIcon, SettingsIcon, XIcon } from './icons'
 import { Column, Row } from './Layout'
 import { Mark } from './Mark'
 import { useGo } from './routes'
-import { paletteStyles, space, TOUCH_TARGET } from './theme'
+import { COLUMN_WIDTH, paletteStyles, space, TOUCH_TARGET } from './theme'
 import { Words } from './Words'
 
 interface BandProps {
@@ -22,6 +22,8 @@ interface BandProps {
 export function Band({ title, subtitle, back, end }: BandProps): ReactElement {
   const styles = useStyles()
   const { goBack } = useNavigation()
+  // On a tablet the clock and battery sit beside the band, over the canvas.
+  const underStatusBar = useWindowDimensions().width <= COLUMN_WIDTH
   return (
     <Row
       gap="xs"
@@ -31,7 +33,7 @@ export function Band({ title, subtitle, back, end }: BandProps): ReactElement {
         back && styles.bandWithBack,
       ]}
     >
-      <FocusedStatusBar style="light" />
+      <FocusedStatusBar style={underStatusBar ? 'light' : 'auto'} />
       <View style={styles.mark}>
         <Mark width={132} />
       </View>
@@ -76,13 +78,13 @@ export function Bar({ title, start, end }: BarProps): ReactElement {
   return (
     <Row gap="none" style={[styles.bar, { marginTop: useSafeAreaInsets().top }]}>
       <FocusedStatusBar style="auto" />
-      <View style={styles.start}>
+      <View style={[styles.start, Boolean(end) && styles.wide]}>
         {start === undefined ? <IconButton icon={XIcon} spoken="Close" onPress={goBack} /> : start}
       </View>
       <Words as="strong" role="heading" aria-level={1} centered limited>
         {title}
       </Words>
-      <View style={styles.end}>{end}</View>
+      <View style={[styles.end, Boolean(end) && styles.wide]}>{end}</View>
     </Row>
   )
 }
@@ -111,4 +113,5 @@ const useStyles = paletteStyles((palette) => ({
   bar: { minHeight: 60, paddingHorizontal: space.s },
   start: { flex: 1, minWidth: TOUCH_TARGET, alignItems: 'flex-start' },
   end: { flex: 1, minWidth: TOUCH_TARGET, alignItems: 'flex-end' },
+  wide: { minWidth: 2 * TOUCH_TARGET },
 }))

@@ -2,6 +2,7 @@
 import type { ReactElement } from 'react'
 import { Button } from './Button'
 import { Section } from './Card'
+import { absorbDoubleTap } from './Glow'
 import { PlusIcon } from './icons'
 import { Row } from './Layout'
 
@@ -25,7 +26,10 @@ export function IdeaChips<T extends { title: string }>({
           look="chip"
           icon={PlusIcon}
           label={idea.title}
-          onPress={() => onAdd(idea)}
+          onPress={() => {
+            absorbDoubleTap()
+            onAdd(idea)
+          }}
         />
       ))}
     </Row>

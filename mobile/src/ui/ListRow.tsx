@@ -5,7 +5,7 @@ import { Icon } from './Icon'
 import { ChevronRightIcon, type IconShape } from './icons'
 import { Column, Row } from './Layout'
 import { Tappable } from './Tappable'
-import { space } from './theme'
+import { space, useTextWidth } from './theme'
 import { Words } from './Words'
 
 interface Props extends Pick<AccessibilityProps, 'role' | 'aria-checked'> {
@@ -38,7 +38,7 @@ export function ListRow({
     <Row gap="m" style={styles.content}>
       {icon && <Icon shape={icon} tone={caution ? 'sunLine' : 'action'} size={22} />}
       <Row wrap fill>
-        <Column gap="none" style={styles.words}>
+        <Column gap="none" style={[styles.words, { flexBasis: useTextWidth(110) }]}>
           <Words as="strong" tone={caution ? 'sunLine' : 'ink'}>
             {title}
           </Words>
@@ -66,6 +66,6 @@ export function ListRow({
 const styles = StyleSheet.create({
   main: { flex: 1, outlineOffset: -2 },
   content: { minHeight: 56, paddingHorizontal: space.l, paddingVertical: space.m },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: '55%' },
+  words: { flexGrow: 1, flexShrink: 1 },
   beside: { paddingRight: space.s },
 })

@@ -10,12 +10,14 @@ import { useAndroidBack } from './useAndroidBack'
 interface Props {
   title: string
   onDismiss(): void
+  /** Another overlay lies on top of this one. */
+  covered?: boolean
   children: ReactNode
 }
 
 const useOverlayCount = create(() => 0)
 
-export function Overlay({ title, onDismiss, children }: Props): ReactElement {
+export function Overlay({ title, onDismiss, covered, children }: Props): ReactElement {
   useAndroidBack(onDismiss)
   useEffect(() => {
     useOverlayCount.setState((count) => count + 1)
@@ -26,7 +28,7 @@ export function Overlay({ title, onDismiss, children }: Props): ReactElement {
     <View
       // A browser's focus lands here first, not on a button that is still sliding in.
       tabIndex={-1}
-      accessibilityViewIsModal
+      aria-hidden={covered}
       onAccessibilityEscape={onDismiss}
       style={[StyleSheet.absoluteFill, { backgroundColor: usePalette().scrim, outlineWidth: 0 }]}
     >
@@ -40,7 +42,7 @@ export function Overlay({ title, onDismiss, children }: Props): ReactElement {
   )
   // A browser's Modal traps the focus. A phone's is a second window, out of reach of gestures.
   return Platform.OS === 'web' ? (
-    <Modal transparent aria-label={title} onRequestClose={onDismiss}>
+    <Modal transparent aria-label={title} aria-hidden={covered} onRequestClose={onDismiss}>
       {layer}
     </Modal>
   ) : (
@@ -48,12 +50,13 @@ export function Overlay({ title, onDismiss, children }: Props): ReactElement {
   )
 }
 
-/** Hides the screens from TalkBack while an overlay covers them. */
+/** Hides the screens from a phone's screen reader while an overlay covers them. */
 export function UnderOverlays({ children }: { children: ReactNode }): ReactElement {
   const covered = useOverlayCount((count) => count > 0)
   return (
     <View
       role="main"
+      accessibilityElementsHidden={covered}
       importantForAccessibility={covered ? 'no-hide-descendants' : 'auto'}
       style={styles.fill}
     >

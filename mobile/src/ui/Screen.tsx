@@ -1,7 +1,13 @@
 /** The frame of every screen: a header, a body that scrolls clear of the keyboard, a footer. */
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs'
-import { use, type ReactElement, type ReactNode } from 'react'
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native'
+import { use, useState, type ReactElement, type ReactNode } from 'react'
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Column } from './Layout'
 import { SnackSlot } from './Snack'
@@ -19,6 +25,8 @@ interface Props {
   children: ReactNode
 }
 
+const MOST_FOOTER_SHARE = 1 / 3
+
 export function Screen({
   header,
   footer,
@@ -29,6 +37,10 @@ export function Screen({
 }: Props): ReactElement {
   const { bottom } = useSafeAreaInsets()
   const aboveTabs = use(BottomTabBarHeightContext) !== undefined
+  // Large text can make a footer crowd out the body. Then it scrolls with it.
+  const roomForFooter = useWindowDimensions().height * MOST_FOOTER_SHARE
+  const [footerHeight, setFooterHeight] = useState(0)
+  const footerScrolls = !list && footerHeight > roomForFooter
   return (
     <View
       style={[
@@ -48,12 +60,20 @@ export function Screen({
               contentContainerStyle={styles.body}
             >
               {children}
+              {footerScrolls && footer}
             </ScrollView>
           )}
           <SnackSlot lift={snackLift} />
         </View>
-        {footer ? (
-          <Column gap="s" style={styles.footer}>
+        {footer && !footerScrolls ? (
+          <Column
+            gap="s"
+            style={styles.footer}
+            onLayout={({ nativeEvent }) =>
+              nativeEvent.layout.height > roomForFooter &&
+              setFooterHeight(nativeEvent.layout.height)
+            }
+          >
             {footer}
           </Column>
         ) : null}

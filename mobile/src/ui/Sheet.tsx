@@ -62,7 +62,7 @@ export function Sheet({ title, onClose, unsaved, tall, footer, children }: Props
 
   return (
     <>
-      <Overlay title={title} onDismiss={dismiss}>
+      <Overlay title={title} covered={asking} onDismiss={dismiss}>
         <BottomSheet
           accessible={false}
           accessibilityRole={null}

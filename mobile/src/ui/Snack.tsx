@@ -1,9 +1,10 @@
 /** One short message at a time, with Undo where there is something to take back. */
 import { useIsFocused } from '@react-navigation/native'
 import type { ReactElement } from 'react'
-import { StyleSheet } from 'react-native'
+import { Platform, StyleSheet } from 'react-native'
 import { Snackbar, useTheme } from 'react-native-paper'
 import { create } from 'zustand'
+import { announce } from './Announced'
 import { Row } from './Layout'
 import { Tappable } from './Tappable'
 import { radius, space } from './theme'
@@ -24,6 +25,8 @@ export function showSnack(text: string, undo?: () => void): void {
   clearTimeout(timeout)
   timeout = setTimeout(hideSnack, undo ? UNDO_MS : PLAIN_MS)
   useSnack.setState({ text, undo }, true)
+  // The bar is a live region, which iOS does not have.
+  if (Platform.OS === 'ios') announce(text)
 }
 
 /** This one stays through a change of screen, so a deletion keeps its whole time for Undo. */

@@ -2,6 +2,7 @@
 import { ONE_KIND_PASS, TEXT_LIMITS, textLength } from '@sunpatch/core'
 import { useMutation, useQuery } from '@tanstack/react-query'
 import { useState, type ReactElement } from 'react'
+import { Linking, Platform } from 'react-native'
 import { useServices } from '../../store/services'
 import { Button } from '../../ui/Button'
 import { CalmCard } from '../../ui/CalmCard'
@@ -26,7 +27,7 @@ function titleFor(startHere: string): string {
   return textLength(startHere) <= TEXT_LIMITS.task ? startHere : 'Steps from my photo'
 }
 
-export function ScanScreen({ route }: ScreenProps<'Scan'>): ReactElement {
+export function ScanScreen({ route, navigation }: ScreenProps<'Scan'>): ReactElement {
   const { camera } = useServices()
   const helper = useHelper('aiScan')
   const [findings, setFindings] = useState<Findings | 'noRoom'>()
@@ -53,6 +54,12 @@ export function ScanScreen({ route }: ScreenProps<'Scan'>): ReactElement {
           answer.found ? { ...answer.found, title: titleFor(answer.found.startHere) } : 'noRoom',
         )
     })
+  }
+
+  /** Leaving makes the next visit ask for the permission afresh. */
+  function openSettings(): void {
+    navigation.goBack()
+    void Linking.openSettings()
   }
 
   function skipHelper(): void {
@@ -100,7 +107,11 @@ export function ScanScreen({ route }: ScreenProps<'Scan'>): ReactElement {
         <CalmCard
           title="The camera is off"
           text="Sunpatch needs the camera only to see the room and find where to start. You can allow it in your device's settings, or choose a photo you already have."
-        />
+        >
+          {Platform.OS !== 'web' && (
+            <Button look="link" label="Open settings" onPress={openSettings} />
+          )}
+        </CalmCard>
       ) : (
         <CalmCard
           title="Show me the room"

@@ -33,6 +33,7 @@ export function ExportRow(): ReactElement {
       icon={DownloadIcon}
       title="Export my data"
       detail="Everything, in one file."
+      disabled={exporting.isPending}
       onPress={exporting.mutate}
     />
   )

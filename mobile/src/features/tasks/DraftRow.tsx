@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react'
 import { Field } from '../../ui/Field'
 import { IconButton } from '../../ui/IconButton'
 import { TrashIcon } from '../../ui/icons'
+import { Row } from '../../ui/Layout'
 import { MinutesStepper } from './MinutesStepper'
 
 export interface Draft extends StepDraft {
@@ -28,7 +29,7 @@ export function DraftRow({ draft, number, onChange }: Props): ReactElement {
       problem={draft.problem}
       onChangeText={(text) => onChange({ ...draft, text, problem: undefined })}
       besideLabel={
-        <>
+        <Row gap="xs">
           <MinutesStepper
             minutes={draft.minutes}
             onChange={(minutes) => onChange({ ...draft, minutes })}
@@ -40,7 +41,7 @@ export function DraftRow({ draft, number, onChange }: Props): ReactElement {
             spoken={`Remove step ${number}`}
             onPress={() => onChange(null)}
           />
-        </>
+        </Row>
       }
     />
   )

@@ -1,7 +1,7 @@
 /** A step in Task detail. Its grip drags it; its edit sheet moves it without dragging. */
 import { offerStep, type Step } from '@sunpatch/core'
 import { memo, type ReactElement } from 'react'
-import { Pressable, StyleSheet } from 'react-native'
+import { Pressable, StyleSheet, View } from 'react-native'
 import { useReorderableDrag } from 'react-native-reorderable-list'
 import { useHomeStore } from '../../store/homeStore'
 import { CheckRow } from '../../ui/CheckRow'
@@ -9,7 +9,7 @@ import { Icon } from '../../ui/Icon'
 import { IconButton } from '../../ui/IconButton'
 import { GripVerticalIcon, PencilIcon } from '../../ui/icons'
 import { Row } from '../../ui/Layout'
-import { TOUCH_TARGET } from '../../ui/theme'
+import { TOUCH_TARGET, useTextWidth } from '../../ui/theme'
 
 interface Props {
   step: Step
@@ -28,8 +28,15 @@ export const StepRow = memo(function StepRow({ step, done, onEdit }: Props): Rea
   }
 
   return (
-    <Row gap="none">
-      <CheckRow text={step.text} detail={`${step.minutes} min`} checked={done} onToggle={toggle} />
+    <Row wrap gap="none" style={styles.row}>
+      <View style={[styles.words, { flexBasis: useTextWidth(140) }]}>
+        <CheckRow
+          text={step.text}
+          detail={`${step.minutes} min`}
+          checked={done}
+          onToggle={toggle}
+        />
+      </View>
       <IconButton
         icon={PencilIcon}
         tone="quiet"
@@ -45,6 +52,8 @@ export const StepRow = memo(function StepRow({ step, done, onEdit }: Props): Rea
 })
 
 const styles = StyleSheet.create({
+  row: { justifyContent: 'flex-end' },
+  words: { flexGrow: 1, flexShrink: 1 },
   grip: {
     width: TOUCH_TARGET,
     alignSelf: 'stretch',

@@ -1,6 +1,7 @@
 /** Task detail: a checklist of steps to tick, reorder, edit, add and delete. */
 import { findProgress, type Step, type TaskProgress } from '@sunpatch/core'
 import { useState, type ReactElement } from 'react'
+import { Gesture } from 'react-native-gesture-handler'
 import ReorderableList from 'react-native-reorderable-list'
 import { useActions, useHomeState } from '../../store/homeStore'
 import { CardSlice } from '../../ui/Card'
@@ -22,12 +23,15 @@ function TaskDetail({ progress }: { progress: TaskProgress }): ReactElement {
   const { moveStep } = useActions()
   const { task, steps, openSteps } = progress
   const roomName = useHomeState(({ home }) => home.get('room', task.roomId)?.name ?? 'Task')
+  // The list's own gesture would also take iOS's swipe back.
+  const [pan] = useState(() => Gesture.Pan().activeOffsetX([-20, 20]).activeOffsetY([0, 0]))
   const [editing, setEditing] = useState<Step | 'new'>()
 
   return (
     <Screen list header={<BackBar title={roomName} />}>
       <ReorderableList
         data={steps}
+        panGesture={pan}
         keyExtractor={(step) => step.id}
         onReorder={({ from, to }) => moveStep(progress, from, to)}
         contentContainerStyle={LIST_PADDING}
