@@ -1,16 +1,26 @@
 /** Feeds the network and foreground state to react-query, where the whole app reads them. */
 import { focusManager, onlineManager } from '@tanstack/react-query'
-import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network'
+import {
+  addNetworkStateListener,
+  getNetworkStateAsync,
+  NetworkStateType,
+  type NetworkState,
+} from 'expo-network'
 import { useSyncExternalStore } from 'react'
 import { AppState } from 'react-native'
 
 export function watchNetworkAndForeground(): void {
   onlineManager.setEventListener((setOnline) => {
-    // An unknown state is not offline.
-    const report = ({ isConnected }: NetworkState): void => setOnline(isConnected !== false)
-    void getNetworkStateAsync().then(report)
-    const listener = addNetworkStateListener(report)
-    return () => listener.remove()
+    // Not `isConnected`, which Android sets to false for any network that it cannot name.
+    const report = ({ type }: NetworkState): void => setOnline(type !== NetworkStateType.NONE)
+    const look = (): void => void getNetworkStateAsync().then(report)
+    look()
+    const listeners = [
+      addNetworkStateListener(report),
+      // A phone can cut a background app off, and sends no event when it lets it back on.
+      AppState.addEventListener('change', (state) => state === 'active' && look()),
+    ]
+    return () => listeners.forEach((listener) => listener.remove())
   })
   focusManager.setEventListener((setFocused) => {
     const listener = AppState.addEventListener('change', (state) => setFocused(state === 'active'))
