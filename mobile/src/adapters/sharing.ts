@@ -1,7 +1,25 @@
 /** Hands a file to the system share sheet. A browser without one downloads it. */
-import { File as DeviceFile, Paths } from 'expo-file-system'
+import { Directory, File as DeviceFile, Paths } from 'expo-file-system'
 import { shareAsync } from 'expo-sharing'
 import { Platform, type View } from 'react-native'
+
+const SHARED_FOLDER = 'shared'
+
+/** Removes the copy that the last share left on a phone. */
+export function forgetSharedFile(): void {
+  if (Platform.OS === 'web') return
+  const folder = new Directory(Paths.cache, SHARED_FOLDER)
+  if (folder.exists) folder.delete()
+}
+
+/** The file stays until the next share, since the receiving app may read it after the sheet closes. */
+function saveForSharing(name: string, contents: string, encoding: 'utf8' | 'base64'): string {
+  forgetSharedFile()
+  const file = new DeviceFile(Paths.cache, SHARED_FOLDER, name)
+  file.create({ intermediates: true })
+  file.write(contents, { encoding })
+  return file.uri
+}
 
 function download(file: File): void {
   const link = document.createElement('a')
@@ -23,7 +41,14 @@ export async function sharePicture(
 ): Promise<'shared' | 'downloaded'> {
   const { captureRef } = await loadViewShot()
   if (Platform.OS !== 'web') {
-    const uri = await captureRef(view, { format: 'png', fileName: name })
+    const png = await captureRef(view, {
+      format: 'png',
+      // view-shot's own files get random names.
+      result: 'base64',
+      // Otherwise iOS draws a tall view blank.
+      useRenderInContext: true,
+    })
+    const uri = saveForSharing(`${name}.png`, png, 'base64')
     await shareAsync(uri, { dialogTitle: title, mimeType: 'image/png', UTI: 'public.png' })
     return 'shared'
   }
@@ -43,9 +68,7 @@ export async function sharePicture(
 export async function shareJson(json: string, name: string, title: string): Promise<void> {
   if (Platform.OS === 'web')
     return download(new File([json], `${name}.json`, { type: 'application/json' }))
-  const file = new DeviceFile(Paths.cache, `${name}.json`)
-  file.write(json)
-  await shareAsync(file.uri, {
+  await shareAsync(saveForSharing(`${name}.json`, json, 'utf8'), {
     dialogTitle: title,
     mimeType: 'application/json',
     UTI: 'public.json',
