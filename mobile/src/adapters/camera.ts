@@ -1,6 +1,6 @@
 /** Takes or picks a photo and shrinks it. Only the returned base64 is left: no file, no EXIF. */
 import { File } from 'expo-file-system'
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator'
+import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator'
 import {
   launchCameraAsync,
   launchImageLibraryAsync,
@@ -27,18 +27,23 @@ function discard(uri: string): void {
 async function shrink({ assets }: ImagePickerResult): Promise<string | null> {
   const picked = assets?.[0]
   if (!picked) return null
+  const context = ImageManipulator.manipulate(picked.uri)
+  let upright: ImageRef | undefined
+  let small: ImageRef | undefined
   try {
     // The picker's own width and height can be those before the photo is turned upright.
-    const context = ImageManipulator.manipulate(picked.uri)
-    const { width, height } = await context.renderAsync()
+    upright = await context.renderAsync()
+    const { width, height } = upright
     if (Math.max(width, height) > LONGEST_SIDE) {
       context.resize(width > height ? { width: LONGEST_SIDE } : { height: LONGEST_SIDE })
     }
-    const image = await context.renderAsync()
-    const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.7, base64: true })
+    small = await context.renderAsync()
+    const saved = await small.saveAsync({ format: SaveFormat.JPEG, compress: 0.7, base64: true })
     discard(saved.uri)
     return saved.base64 ?? null
   } finally {
+    // A 12-megapixel bitmap takes 48 MB, which is too much to leave for the garbage collector.
+    for (const held of [context, upright, small]) held?.release()
     discard(picked.uri)
   }
 }
