@@ -1,0 +1,2 @@
+import './flows/everyPhone'
+import './flows/backButton'
