@@ -21,22 +21,32 @@ export interface HomeIndex {
 const NONE: readonly never[] = []
 
 class Groups<T extends { id: string }> {
-  private readonly groups = new Map<string, readonly T[]>()
+  private readonly groups = new Map<string, T[]>()
+  /** Lists that nobody has read yet change in place, so a run of changes makes one copy. */
+  private readonly unread = new Set<string>()
 
   constructor(private readonly keyOf: (record: T) => string) {}
 
-  get = (key: string): readonly T[] => this.groups.get(key) ?? NONE
+  get = (key: string): readonly T[] => {
+    if (this.unread.size > 0) this.unread.clear()
+    return this.groups.get(key) ?? NONE
+  }
 
   replace(previous: T | undefined, next: T): void {
     if (previous) {
-      const key = this.keyOf(previous)
-      this.groups.set(
-        key,
-        this.get(key).filter((record) => record !== previous),
-      )
+      const list = this.draft(this.keyOf(previous))
+      list.splice(list.indexOf(previous), 1)
     }
-    const key = this.keyOf(next)
-    this.groups.set(key, this.get(key).concat(next))
+    this.draft(this.keyOf(next)).push(next)
+  }
+
+  private draft(key: string): T[] {
+    const list = this.groups.get(key) ?? []
+    if (this.unread.has(key)) return list
+    const copy = list.slice()
+    this.groups.set(key, copy)
+    this.unread.add(key)
+    return copy
   }
 }
 

@@ -1,7 +1,7 @@
 /** The two headers: the coloured band of the main screens, and the plain bar of focused ones. */
 import { useIsFocused, useNavigation } from '@react-navigation/native'
 import { StatusBar, type StatusBarStyle } from 'expo-status-bar'
-import type { ReactElement, ReactNode } from 'react'
+import { memo, type ReactElement, type ReactNode } from 'react'
 import { useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { IconButton } from './IconButton'
@@ -19,7 +19,7 @@ interface BandProps {
   end?: ReactNode
 }
 
-export function Band({ title, subtitle, back, end }: BandProps): ReactElement {
+export const Band = memo(function Band({ title, subtitle, back, end }: BandProps): ReactElement {
   const styles = useStyles()
   const { goBack } = useNavigation()
   // On a tablet the clock and battery sit beside the band, over the canvas.
@@ -51,7 +51,7 @@ export function Band({ title, subtitle, back, end }: BandProps): ReactElement {
       {end}
     </Row>
   )
-}
+})
 
 export function SettingsButton(): ReactElement {
   const go = useGo()

@@ -10,13 +10,16 @@ interface Props extends ViewProps {
   fill?: boolean
 }
 
-const GAPS = { ...space, none: 0 }
+// Registered styles become classes in a browser; inline ones are compiled at every render.
+const gaps = StyleSheet.create(
+  Object.fromEntries(Object.entries(space).map(([name, gap]) => [name, { gap }])),
+)
 
 export function Column({ gap = 'm', centered, fill, style, ...view }: Props): ReactElement {
   return (
     <View
       {...view}
-      style={[{ gap: GAPS[gap] }, centered && styles.centeredColumn, fill && styles.fill, style]}
+      style={[gaps[gap], centered && styles.centeredColumn, fill && styles.fill, style]}
     />
   )
 }
@@ -34,7 +37,7 @@ export function Row({
       {...view}
       style={[
         styles.row,
-        { gap: GAPS[gap] },
+        gaps[gap],
         centered && styles.centeredRow,
         fill && styles.fill,
         wrap && styles.wrap,

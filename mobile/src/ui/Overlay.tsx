@@ -28,6 +28,7 @@ export function Overlay({ title, onDismiss, covered, children }: Props): ReactEl
     <View
       // A browser's focus lands here first, not on a button that is still sliding in.
       tabIndex={-1}
+      collapsable={false}
       aria-hidden={covered}
       onAccessibilityEscape={onDismiss}
       style={[StyleSheet.absoluteFill, { backgroundColor: usePalette().scrim, outlineWidth: 0 }]}
@@ -56,6 +57,8 @@ export function UnderOverlays({ children }: { children: ReactNode }): ReactEleme
   return (
     <View
       role="main"
+      // A view that comes and goes with these props would re-attach every screen inside it.
+      collapsable={false}
       accessibilityElementsHidden={covered}
       importantForAccessibility={covered ? 'no-hide-descendants' : 'auto'}
       style={styles.fill}

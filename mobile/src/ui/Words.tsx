@@ -1,9 +1,8 @@
 /** All text in the app, in its five sizes. */
 import type { ReactElement, ReactNode } from 'react'
-import { StyleSheet, type TextProps } from 'react-native'
-import { Text } from 'react-native-paper'
+import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native'
 import type { Tone } from './palette'
-import { font, textSize, usePalette } from './theme'
+import { font, paletteStyles, textSize } from './theme'
 
 interface Props extends TextProps {
   as?: keyof typeof variants
@@ -34,23 +33,37 @@ export function Words({
   style,
   ...text
 }: Props): ReactElement {
-  const color = usePalette()[tone ?? (as === 'note' || as === 'label' ? 'quiet' : 'ink')]
-  const most = limited ? LIMITED_SCALE : undefined
-  const fontSize = textSize(SIZES[as], most)
+  const color = useTones()[tone ?? (as === 'note' || as === 'label' ? 'quiet' : 'ink')]
   return (
     <Text
       {...text}
-      maxFontSizeMultiplier={most}
+      maxFontSizeMultiplier={limited ? LIMITED_SCALE : undefined}
       style={[
         styles.wrapping,
         variants[as],
-        { color, fontSize },
+        (limited ? limitedSizes : sizes)[as],
+        color,
         centered && styles.centered,
         style,
       ]}
     />
   )
 }
+
+// Registered styles become classes in a browser; inline ones are compiled at every render.
+function styleEach<Name extends string, Value>(
+  values: Record<Name, Value>,
+  styleOf: (value: Value) => TextStyle,
+): Record<Name, TextStyle> {
+  const entries = Object.entries<Value>(values).map(([name, value]) => [name, styleOf(value)])
+  return Object.fromEntries(entries)
+}
+
+const useTones = paletteStyles((palette) => styleEach(palette, (color) => ({ color })))
+const sizes = StyleSheet.create(styleEach(SIZES, (size) => ({ fontSize: textSize(size) })))
+const limitedSizes = StyleSheet.create(
+  styleEach(SIZES, (size) => ({ fontSize: textSize(size, LIMITED_SCALE) })),
+)
 
 const variants = StyleSheet.create({
   title: { fontFamily: font.heavy },
@@ -64,6 +77,6 @@ const variants = StyleSheet.create({
 })
 
 const styles = StyleSheet.create({
-  wrapping: { flexShrink: 1, maxWidth: '100%' },
+  wrapping: { flexShrink: 1, maxWidth: '100%', textAlign: 'left' },
   centered: { textAlign: 'center' },
 })

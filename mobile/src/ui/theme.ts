@@ -1,12 +1,6 @@
 /** Type, spacing and shape, and Paper themed with them. */
 import { Platform, StyleSheet, useWindowDimensions } from 'react-native'
-import {
-  configureFonts,
-  MD3DarkTheme,
-  MD3LightTheme,
-  useTheme,
-  type MD3Theme,
-} from 'react-native-paper'
+import { configureFonts, useTheme, type MD3Theme } from 'react-native-paper'
 import { DARK, LIGHT, type Palette } from './palette'
 
 export const space = { xs: 4, s: 8, m: 12, l: 16, xl: 24 }
@@ -33,11 +27,15 @@ export function useTextWidth(points: number): number {
   return Platform.OS === 'web' ? textSize(points) : points * fontScale
 }
 
+/** Written out whole: importing one of Paper's own themes bundles all of its components. */
 export function paperTheme(dark: boolean, stillMotion: boolean): MD3Theme {
-  const [base, colors, inverse] = dark ? [MD3DarkTheme, DARK, LIGHT] : [MD3LightTheme, LIGHT, DARK]
+  const [colors, inverse] = dark ? [DARK, LIGHT] : [LIGHT, DARK]
   const { action, onAction, tint, ink, quiet, card, sunLine, sunTint } = colors
   return {
-    ...base,
+    dark,
+    version: 3,
+    isV3: true,
+    roundness: 4,
     animation: { scale: stillMotion ? 0 : 1 },
     fonts: configureFonts({
       config: { fontFamily: font.medium, fontWeight: 'normal', letterSpacing: 0 },

@@ -21,7 +21,7 @@ import { useSmaller } from './useSmaller'
 
 export function ListRun({ control, offer }: { control: RunControl; offer: Offer }): ReactElement {
   const go = useGo()
-  const { run, finished, begun } = control
+  const { run, finished } = control
   const { opening } = RUN_WORDS[run.mode]
   const smaller = useSmaller(offer)
   const done = useDone(control.tick)
