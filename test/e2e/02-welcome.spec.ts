@@ -84,10 +84,21 @@ test('"Carry on for now" shows only offline, and its work uploads at the later s
   await page.reload()
 
   const login = newLogin()
-  await phone.taps('Settings', /^Create an account/)
+  await phone.taps('Five-minute reset', 'Start', 'Close', 'Settings', /^Create an account/)
   await phone.submitLogin(login, 'Sign up')
   await phone.tap('Not now')
   const user = await signIn(login)
   await expect.poll(() => serverRecords(user, 'room')).toMatchObject([{ name: 'Bathroom' }])
-  expect(await serverRecords(user, 'session')).toMatchObject([{ kind: 'first' }])
+  const sessions = await serverRecords(user, 'session')
+  expect(sessions.map(({ kind }) => kind).sort()).toEqual(['first', 'reset'])
+  await phone.sees('Pick up where you were')
+})
+
+test('a double tap on "I need to start now" does not finish the task that it opens', async ({
+  phone,
+}) => {
+  await phone.tap('Skip')
+  await phone.control('I need to start now').dblclick({ delay: 40 })
+  await phone.tap('Start')
+  await phone.sees('Pause')
 })

@@ -126,3 +126,13 @@ test('a mistaken tick is undone from Momentum, heart and all', async ({ phone, p
   await phone.openTab('Today')
   await expect(phone.offered).toHaveText('Rinse the mugs')
 })
+
+test('a double tap sets one task aside, and unticks one step', async ({ phone, page, arrive }) => {
+  await arrive({ home: SMALL_HOME })
+  await phone.control('Not this one').dblclick()
+  await expect(phone.offered).toHaveText('Gather the socks')
+  await phone.taps('Done', 'Done')
+  await phone.openTab('Momentum')
+  await phone.step('Gather the socks').dblclick()
+  await expect(page.getByRole('checkbox')).toHaveText([/Hang the coats/])
+})

@@ -99,3 +99,16 @@ test('a task is renamed, done again, put away and deleted with Undo', async ({ p
   await phone.tap('Undo')
   await phone.sees('Empty the sink', '1 open task')
 })
+
+test('a task without steps is finished from its own screen, and a new title follows it to Today', async ({
+  phone,
+  arrive,
+}) => {
+  await arrive({ home: { Entry: { 'Retrun the parcle': [] } } })
+  await phone.taps('Add steps', 'I already did it')
+  await phone.sees('Done')
+  await phone.tap('Rename task')
+  await phone.field('Task name').fill('Return the parcel')
+  await phone.taps('Save', 'Do again', 'Back')
+  await expect(phone.offered).toHaveText('Return the parcel')
+})

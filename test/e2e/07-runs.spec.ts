@@ -153,3 +153,28 @@ test('a run of 30 minutes offers a break, which pauses it', async ({ phone, arri
   await phone.sees('Resume')
   await phone.seesNo('Take a break')
 })
+
+test(`"can't start?" gives a fresh step when its last run has no step or no time left`, async ({
+  phone,
+  arrive,
+}) => {
+  await arrive({ home: SMALL_HOME })
+  await phone.taps("can't start?", 'Start timer', 'Close', 'Done')
+  await phone.seesNo('Pick up where you were')
+  await phone.taps("can't start?", 'Start timer', 'Close')
+  await phone.skipAhead(30)
+  await phone.tap("can't start?")
+  await phone.sees('Gather the socks', 'Start timer')
+})
+
+test('a long run outlasts a slip on Finish, and Panic leads back to it', async ({
+  phone,
+  arrive,
+}) => {
+  await arrive({ premium: true })
+  await phone.taps('Panic', 'Panic clean mode')
+  await phone.tap('60 min', 'radio')
+  await phone.taps('Start', 'Finish', 'Keep going', 'Close', 'Panic')
+  await expect(phone.timer).toHaveText(/60:00|5\d:\d\d/)
+  await phone.sees('Pause')
+})

@@ -115,3 +115,33 @@ test('a full device says so, and saves once there is room', async ({ phone, page
   await page.reload()
   await expect(phone.offered).toHaveText('Scrub the pan')
 })
+
+test('a step being typed is kept when another device deletes its task', async ({
+  phone,
+  page,
+  newPhone,
+  arrive,
+}) => {
+  const user = await arrive({ home: SMALL_HOME })
+  await phone.taps(/^Part of/, 'Add step')
+  await phone.field('Step').fill('Dry the rack')
+  await phone.setOffline(true)
+  const second = await newPhone()
+  await signInOn(second, user)
+  await second.taps(/^Part of/, 'Delete task')
+  await second.sync()
+
+  await phone.setOffline(false)
+  await expect.poll(() => phone.storedText()).toContain('removalId')
+  await phone.tap('Save')
+  await phone.sees(/deleted on another device/)
+  await phone.taps(
+    'Settings',
+    'Recently removed',
+    'Bring back Clear the sink',
+    'Back',
+    'Back',
+    /^Part of/,
+  )
+  await expect(page.getByRole('checkbox')).toHaveText([/Rinse/, /Scrub/, /Dry the rack/])
+})

@@ -4,6 +4,8 @@ import { LIBRARY } from '../data/library'
 import { stepDraft } from '../domain/values'
 import { suggestSteps } from './breakdown'
 
+fc.configureGlobal({ seed: 1 })
+
 const textsFor = (title: string) => suggestSteps(title).map((step) => step.text)
 
 describe('suggestSteps', () => {
@@ -41,6 +43,13 @@ describe('suggestSteps', () => {
       expect(textsFor(title)[0]).toBe('Go to where it happens')
     },
   )
+
+  it('moves on to generic steps once those of the match are done', () => {
+    const done = textsFor('Do the dishes')
+    const next = suggestSteps('Do the dishes', done).map(({ text }) => text)
+    expect(next.length).toBeGreaterThanOrEqual(3)
+    expect(next.filter((text) => done.includes(text))).toEqual([])
+  })
 
   it('gives any title three to seven steps that can be stored as they are', () => {
     const titles = fc.oneof(fc.string(), fc.constantFrom(...LIBRARY.map((task) => task.title)))

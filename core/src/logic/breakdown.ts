@@ -5,6 +5,7 @@ import { FILLERS } from '../data/vocabulary/grammar'
 import type { StepDraft } from '../domain/values'
 import { splitWords } from './lexicon'
 import { isAboutElsewhere, taskMeantBy } from './search'
+import { draftOf } from './steps'
 
 function stemsOf(text: string): string[] {
   return splitWords(text).map(stemmer)
@@ -22,7 +23,10 @@ function stepsForVerb(title: string): readonly StepDraft[] | undefined {
   return kind?.needsCloth && isAboutElsewhere(title) ? undefined : kind?.steps
 }
 
-export function suggestSteps(title: string): StepDraft[] {
-  const steps = taskMeantBy(title)?.steps ?? stepsForVerb(title) ?? GENERAL_STEPS
-  return steps.map(({ text, minutes, visualImpact }) => ({ text, minutes, visualImpact }))
+/** It leaves out what is `done`, and always has something to offer. */
+export function suggestSteps(title: string, done: readonly string[] = []): StepDraft[] {
+  const steps = [taskMeantBy(title)?.steps, stepsForVerb(title), GENERAL_STEPS]
+    .map((list = []) => list.filter(({ text }) => !done.includes(text)))
+    .find((list) => list.length > 0)
+  return (steps ?? GENERAL_STEPS).map(draftOf)
 }

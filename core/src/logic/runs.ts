@@ -86,9 +86,19 @@ function ticksDuring(home: Home, run: Run, today: Day): Tick[] {
   return [...dates].flatMap((date) => doneOn(home, date))
 }
 
-/** What got done in a run. */
+/** What got done in a run, and those of its steps that were ticked elsewhere meanwhile. */
 export function runTicks(home: Home, run: Run, today: Day): Tick[] {
-  return ticksDuring(home, run, today).filter((tick) => tick.sessionId === run.id)
+  const finishing = new Set(finishedOffers(home, run, today).values())
+  return ticksDuring(home, run, today).filter(
+    ({ id, sessionId }) => sessionId === run.id || finishing.has(id),
+  )
+}
+
+/** True while a run has both time and something left to do. */
+export function canResume(home: Home, run: Run, now: Pick<Moment, 'at' | 'date'>): boolean {
+  if (run.timer && msLeft(run.timer, now.at) === 0) return false
+  const finished = finishedOffers(home, run, now.date)
+  return run.offers.some(({ id }) => !finished.has(id))
 }
 
 /** The tick that finished each offer, by offer id, whether it was made in the run or elsewhere. */

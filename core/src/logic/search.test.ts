@@ -3,6 +3,8 @@ import { describe, expect, it } from 'vitest'
 import { LIBRARY } from '../data/library'
 import { searchLibrary, warmSearch } from './search'
 
+fc.configureGlobal({ seed: 1 })
+
 const idsFor = (text: string) => searchLibrary(text).map((task) => task.id)
 
 const BEST_MATCHES = {

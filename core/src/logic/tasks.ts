@@ -3,6 +3,7 @@ import type { LibraryTask } from '../domain/library'
 import type { Change, Task } from '../domain/records'
 import type { StepDraft } from '../domain/values'
 import type { Moment } from './days'
+import { isOnlyTitle } from './offers'
 import type { TaskProgress } from './progress'
 import { appendSteps } from './steps'
 
@@ -30,6 +31,15 @@ export function newTask(
 
 export function editTask(task: Task, fields: Partial<Pick<Task, 'title' | 'archived'>>): Change[] {
   return [{ kind: 'task', data: { ...task, ...fields } }]
+}
+
+/** A step that only stands in for the title follows it. */
+export function renameTask(progress: TaskProgress, title: string): Change[] {
+  const standIns = progress.steps.filter((step) => isOnlyTitle(progress, step))
+  return [
+    ...standIns.map((step): Change => ({ kind: 'step', data: { ...step, text: title } })),
+    ...editTask(progress.task, { title }),
+  ]
 }
 
 /** One unticked step in a round opens all of the task's steps in that round. */

@@ -11,6 +11,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { ThemeProvider } from 'react-native-paper'
 import { useReducedMotion } from 'react-native-reanimated'
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context'
+import { TapShield } from '../ui/TapShield'
 import { paperTheme } from '../ui/theme'
 import { Interruption } from './Interruption'
 
@@ -41,6 +42,7 @@ export function Frame({ ready, children }: Props): ReactElement | null {
           <ErrorBoundary fallback={CRASH}>{children}</ErrorBoundary>
         </ThemeProvider>
       </SafeAreaProvider>
+      <TapShield />
     </GestureHandlerRootView>
   )
 }

@@ -22,7 +22,6 @@ import { SettingsScreen } from '../features/settings/SettingsScreen'
 import { TaskScreen } from '../features/tasks/TaskScreen'
 import type { OpenHome } from '../store/accountStore'
 import type { Routes } from '../ui/routes'
-import { leaveSnackBehind } from '../ui/Snack'
 import { firstRoutes } from './firstRoutes'
 import { Tabs } from './Tabs'
 
@@ -40,7 +39,6 @@ export function Screens({ opened }: { opened: OpenHome }): ReactElement {
     <NavigationContainer
       initialState={initialState}
       theme={theme}
-      onStateChange={leaveSnackBehind}
       documentTitle={{ enabled: false }}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>

@@ -7,6 +7,7 @@ import type { Account, LoadBackend } from '../adapters/backend'
 import { device, deviceValue } from '../adapters/device'
 import { forgetSharedFile } from '../adapters/sharing'
 import { createHomeStore, type HomeStore } from './homeStore'
+import { handOverNotes } from './notes'
 import type { Nudger } from './nudger'
 
 /** Null after a sign-out, and absent on a fresh install. */
@@ -45,7 +46,10 @@ export function createAccountStore(loadBackend: LoadBackend, nudger?: Nudger): A
       const current = get().opened?.replica
       const guest = current?.owner === GUEST ? current : await openReplica(device, GUEST)
       const replica = account ? await openReplica(device, account.id) : guest
-      if (account) await claimGuestData(device, guest, replica)
+      if (account) {
+        handOverNotes(guest, replica)
+        await claimGuestData(device, guest, replica)
+      }
       const serial = (get().opened?.serial ?? 0) + 1
       const store = createHomeStore(replica)
       set({ phase: 'open', opened: { serial, account, arrival, replica, store } })

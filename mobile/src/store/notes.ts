@@ -26,3 +26,10 @@ export function readNotes(replica: Replica): Notes {
     ]),
   )
 }
+
+/** What a guest was in the middle of goes on in their account. */
+export function handOverNotes(guest: Replica, account: Replica): void {
+  for (const name of ['run', 'passed'] satisfies (keyof Notes)[]) {
+    if (guest.note(name) && !account.note(name)) account.setNote(name, guest.note(name))
+  }
+}

@@ -1,6 +1,6 @@
 /** A button whose label wraps at large text sizes, where Paper's own would cut it off. */
 import type { ReactElement } from 'react'
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native'
+import { StyleSheet } from 'react-native'
 import { ActivityIndicator } from 'react-native-paper'
 import { Icon } from './Icon'
 import type { IconShape } from './icons'
@@ -21,14 +21,12 @@ interface Props {
   tag?: string
   /** For screen readers, where the label alone does not say what it acts on. */
   spoken?: string
-  hint?: string
   busy?: boolean
   disabled?: boolean
   /** Shares the width of its row. */
   grow?: boolean
   /** In a header, where text grows less. */
   limited?: boolean
-  style?: StyleProp<ViewStyle>
 }
 
 const LOOKS = {
@@ -41,6 +39,8 @@ const LOOKS = {
   chip: { ground: undefined, tone: 'action' },
 } satisfies Record<string, { ground?: Tone; tone: Tone }>
 
+const RESTING = { ground: 'tint', tone: 'quiet' } as const
+
 export function Button({
   label,
   onPress,
@@ -48,15 +48,14 @@ export function Button({
   icon,
   tag,
   spoken,
-  hint,
   busy,
   disabled,
   grow,
   limited,
-  style,
 }: Props): ReactElement {
   const palette = usePalette()
-  const { ground, tone } = LOOKS[look]
+  const saysWhy = disabled && tag !== undefined
+  const { ground, tone } = saysWhy ? RESTING : LOOKS[look]
   const chip = look === 'chip'
   const small = chip || look === 'quiet'
   return (
@@ -64,14 +63,13 @@ export function Button({
       onPress={onPress}
       disabled={disabled || busy}
       aria-label={spoken}
-      accessibilityHint={hint}
+      saysWhy={saysWhy}
       aria-busy={busy}
       style={[
         styles.button,
         ground && [styles.large, { backgroundColor: palette[ground] }],
         chip && [styles.chip, { borderColor: palette.outline }],
         grow && styles.grow,
-        style,
       ]}
     >
       <Row centered wrap={Boolean(tag)}>

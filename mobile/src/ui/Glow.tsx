@@ -1,44 +1,25 @@
-/** A brief cover that takes the second half of a double tap. On Done it is a warm light. */
+/** A moment of warm light on Done. It also takes the second half of a double tap. */
 import { useEffect, useState, type ReactElement } from 'react'
-import { Animated, Platform, StyleSheet, View } from 'react-native'
+import { Animated, Platform, StyleSheet } from 'react-native'
 import { useTheme } from 'react-native-paper'
 import { create } from 'zustand'
+import { DOUBLE_TAP_MS } from './TapShield'
 import { usePalette } from './theme'
 
 const GLOW_MS = 250
-const DOUBLE_TAP_MS = 350
 
-const useCover = create<'clear' | 'glowing' | null>(() => null)
-let lifting: ReturnType<typeof setTimeout> | undefined
-
-function cover(kind: 'clear' | 'glowing'): void {
-  clearTimeout(lifting)
-  lifting = setTimeout(() => useCover.setState(null), DOUBLE_TAP_MS)
-  useCover.setState(kind)
-}
-
-/** For a tap that puts another control under the finger. */
-export function absorbDoubleTap(): void {
-  cover('clear')
-}
+const useGlowing = create(() => false)
 
 /** Runs `finish` and glows, unless the last glow is still there. */
 export function withGlow(finish: () => void): void {
-  if (useCover.getState() === 'glowing') return
-  cover('glowing')
+  if (useGlowing.getState()) return
+  useGlowing.setState(true)
+  setTimeout(() => useGlowing.setState(false), DOUBLE_TAP_MS)
   finish()
 }
 
 export function Glow(): ReactElement | null {
-  const kind = useCover()
-  return (
-    kind &&
-    (kind === 'glowing' ? (
-      <FadingLight />
-    ) : (
-      <View collapsable={false} style={StyleSheet.absoluteFill} />
-    ))
-  )
+  return useGlowing() ? <FadingLight /> : null
 }
 
 function FadingLight(): ReactElement {

@@ -81,7 +81,7 @@ export function Bar({ title, start, end }: BarProps): ReactElement {
       <View style={[styles.start, Boolean(end) && styles.wide]}>
         {start === undefined ? <IconButton icon={XIcon} spoken="Close" onPress={goBack} /> : start}
       </View>
-      <Words as="strong" role="heading" aria-level={1} centered limited>
+      <Words as="strong" role="heading" aria-level={1} numberOfLines={2} centered limited>
         {title}
       </Words>
       <View style={[styles.end, Boolean(end) && styles.wide]}>{end}</View>

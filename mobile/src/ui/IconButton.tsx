@@ -14,6 +14,7 @@ interface Props {
   tone?: Tone
   size?: number
   disabled?: boolean
+  repeats?: boolean
 }
 
 export function IconButton({

@@ -2,7 +2,6 @@
 import type { ReactElement } from 'react'
 import { Button } from './Button'
 import { Section } from './Card'
-import { absorbDoubleTap } from './Glow'
 import { PlusIcon } from './icons'
 import { Row } from './Layout'
 
@@ -26,10 +25,7 @@ export function IdeaChips<T extends { title: string }>({
           look="chip"
           icon={PlusIcon}
           label={idea.title}
-          onPress={() => {
-            absorbDoubleTap()
-            onAdd(idea)
-          }}
+          onPress={() => onAdd(idea)}
         />
       ))}
     </Row>

@@ -10,6 +10,7 @@ import { Words } from './Words'
 
 interface Props extends Pick<AccessibilityProps, 'role' | 'aria-checked'> {
   title: string
+  afterTitle?: ReactNode
   detail?: string
   icon?: IconShape
   caution?: boolean
@@ -25,6 +26,7 @@ interface Props extends Pick<AccessibilityProps, 'role' | 'aria-checked'> {
 
 export function ListRow({
   title,
+  afterTitle,
   detail,
   icon,
   caution,
@@ -35,13 +37,16 @@ export function ListRow({
   ...target
 }: Props): ReactElement {
   const content = (
-    <Row gap="m" style={styles.content}>
+    <Row gap="m" style={[styles.content, Boolean(beside) && styles.snug]}>
       {icon && <Icon shape={icon} tone={caution ? 'sunLine' : 'action'} size={22} />}
       <Row wrap fill>
         <Column gap="none" style={[styles.words, { flexBasis: useTextWidth(110) }]}>
-          <Words as="strong" tone={caution ? 'sunLine' : 'ink'}>
-            {title}
-          </Words>
+          <Row wrap style={styles.title}>
+            <Words as="strong" tone={caution ? 'sunLine' : 'ink'}>
+              {title}
+            </Words>
+            {afterTitle}
+          </Row>
           {detail ? <Words as="note">{detail}</Words> : null}
         </Column>
         {end}
@@ -49,14 +54,16 @@ export function ListRow({
       {opens && <Icon shape={ChevronRightIcon} tone="outline" />}
     </Row>
   )
+  // With large text, what is beside the words moves under them.
+  const main = [styles.main, { flexBasis: useTextWidth(140) }]
   return (
-    <Row gap="none">
+    <Row wrap gap="none" style={styles.row}>
       {onPress ? (
-        <Tappable {...target} onPress={onPress} style={styles.main}>
+        <Tappable {...target} onPress={onPress} style={main}>
           {content}
         </Tappable>
       ) : (
-        <View style={styles.main}>{content}</View>
+        <View style={main}>{content}</View>
       )}
       {beside ? <View style={styles.beside}>{beside}</View> : null}
     </Row>
@@ -64,7 +71,10 @@ export function ListRow({
 }
 
 const styles = StyleSheet.create({
-  main: { flex: 1, outlineOffset: -2 },
+  row: { justifyContent: 'flex-end' },
+  title: { rowGap: 0 },
+  snug: { paddingRight: space.xs },
+  main: { flexGrow: 1, flexShrink: 1, outlineOffset: -2 },
   content: { minHeight: 56, paddingHorizontal: space.l, paddingVertical: space.m },
   words: { flexGrow: 1, flexShrink: 1 },
   beside: { paddingRight: space.s },

@@ -4,6 +4,7 @@ import { Modal, Platform, StyleSheet, View } from 'react-native'
 import { Portal } from 'react-native-paper'
 import { create } from 'zustand'
 import { PhoneColumn } from './PhoneColumn'
+import { TapShield } from './TapShield'
 import { usePalette } from './theme'
 import { useAndroidBack } from './useAndroidBack'
 
@@ -15,7 +16,7 @@ interface Props {
   children: ReactNode
 }
 
-const useOverlayCount = create(() => 0)
+export const useOverlayCount = create(() => 0)
 
 export function Overlay({ title, onDismiss, covered, children }: Props): ReactElement {
   useAndroidBack(onDismiss)
@@ -45,6 +46,7 @@ export function Overlay({ title, onDismiss, covered, children }: Props): ReactEl
   return Platform.OS === 'web' ? (
     <Modal transparent aria-label={title} aria-hidden={covered} onRequestClose={onDismiss}>
       {layer}
+      <TapShield />
     </Modal>
   ) : (
     <Portal>{layer}</Portal>

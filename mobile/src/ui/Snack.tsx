@@ -1,5 +1,5 @@
 /** One short message at a time, with Undo where there is something to take back. */
-import { useIsFocused } from '@react-navigation/native'
+import { useFocusEffect, useIsFocused } from '@react-navigation/native'
 import type { ReactElement } from 'react'
 import { Platform, StyleSheet } from 'react-native'
 import { Snackbar, useTheme } from 'react-native-paper'
@@ -35,12 +35,17 @@ export function showFollowingSnack(text: string, undo?: () => void): void {
   useSnack.setState({ follows: true })
 }
 
-export function leaveSnackBehind(): void {
-  if (!useSnack.getState()?.follows) hideSnack()
+export function isSnackFollowing(): boolean {
+  return useSnack.getState()?.follows === true
+}
+
+function hideOnLeaving(): () => void {
+  return () => isSnackFollowing() || hideSnack()
 }
 
 /** Each screen has a slot, so the message sits clear of that screen's buttons. */
 export function SnackSlot({ lift }: { lift: number }): ReactElement | null {
+  useFocusEffect(hideOnLeaving)
   const focused = useIsFocused()
   const snack = useSnack((current) => (focused ? current : null))
   const { inversePrimary } = useTheme().colors

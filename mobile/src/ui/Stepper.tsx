@@ -25,6 +25,7 @@ export function Stepper({ value, most, shown, less, more, onChange }: Props): Re
       <IconButton
         icon={MinusIcon}
         tone="action"
+        repeats
         spoken={less}
         disabled={value <= 1}
         onPress={() => onChange(value - 1)}
@@ -37,6 +38,7 @@ export function Stepper({ value, most, shown, less, more, onChange }: Props): Re
       <IconButton
         icon={PlusIcon}
         tone="action"
+        repeats
         spoken={more}
         disabled={value >= most}
         onPress={() => onChange(value + 1)}

@@ -4,15 +4,21 @@ import {
   Platform,
   StyleSheet,
   type AccessibilityProps,
+  type GestureResponderEvent,
   type StyleProp,
   type ViewStyle,
 } from 'react-native'
 import { TouchableRipple } from 'react-native-paper'
+import { shieldSpot } from './TapShield'
 import { TOUCH_TARGET } from './theme'
 
 interface Props extends AccessibilityProps {
   onPress(): void
   disabled?: boolean
+  /** When disabled, it shows the reason, which must not fade with it. */
+  saysWhy?: boolean
+  /** It is meant for quick taps in a row. */
+  repeats?: boolean
   style?: StyleProp<ViewStyle>
   children: ReactNode
 }
@@ -32,6 +38,8 @@ export function Tappable({
   role = 'button',
   onPress,
   disabled,
+  saysWhy,
+  repeats,
   style,
   ...rest
 }: Props): ReactElement {
@@ -42,8 +50,11 @@ export function Tappable({
       borderless
       role={role}
       disabled={disabled}
-      onPress={() => onPress()}
-      style={[styles.target, disabled && styles.disabled, style]}
+      onPress={(event?: GestureResponderEvent) => {
+        if (!repeats) shieldSpot(event?.nativeEvent)
+        onPress()
+      }}
+      style={[styles.target, disabled && !saysWhy && styles.disabled, style]}
     />
   )
 }

@@ -22,7 +22,9 @@ const SIZES = {
   strongNote: 15,
   label: 13,
   small: 13,
+  smallNote: 13,
 }
+const QUIET = ['note', 'smallNote', 'label']
 const LIMITED_SCALE = 1.3
 
 export function Words({
@@ -33,7 +35,7 @@ export function Words({
   style,
   ...text
 }: Props): ReactElement {
-  const color = useTones()[tone ?? (as === 'note' || as === 'label' ? 'quiet' : 'ink')]
+  const color = useTones()[tone ?? (QUIET.includes(as) ? 'quiet' : 'ink')]
   return (
     <Text
       {...text}
@@ -74,9 +76,10 @@ const variants = StyleSheet.create({
   strongNote: { fontFamily: font.bold },
   label: { fontFamily: font.bold, letterSpacing: 0.8, textTransform: 'uppercase' },
   small: { fontFamily: font.bold },
+  smallNote: { fontFamily: font.medium },
 })
 
 const styles = StyleSheet.create({
-  wrapping: { flexShrink: 1, maxWidth: '100%', textAlign: 'left' },
+  wrapping: { flexShrink: 1, minWidth: 0, maxWidth: '100%', textAlign: 'left' },
   centered: { textAlign: 'center' },
 })

@@ -58,7 +58,7 @@ const freeUser: Tour = async (phone, look) => {
     user,
     rowsOf({
       'The cupboard under the stairs by the mat': {
-        Shelves: [
+        ['W'.repeat(80)]: [
           [LONGEST_STEP, 1],
           ['Dust', 9],
         ],

@@ -1,5 +1,5 @@
 /** Days shown up in each of the last six weeks. */
-import { shiftDay, weekOf, type Day, type Home } from '@sunpatch/core'
+import { pastMondays, shiftDay, weekOf, type Day, type Home } from '@sunpatch/core'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 import { Card } from '../../ui/Card'
@@ -8,40 +8,43 @@ import { paletteStyles, space } from '../../ui/theme'
 import { counted, shortDate } from '../../ui/wording'
 import { Words } from '../../ui/Words'
 
-const WEEKS_BACK = [5, 4, 3, 2, 1, 0]
+const WEEKS = 6
 const DAY_HEIGHT = 13
 
 export function WeeksChart({ home, today }: { home: Home; today: Day }): ReactElement {
   const styles = useStyles()
+  // Weeks from before the user came would read as an absence, so a young chart shows those ahead.
+  const past = Math.min(WEEKS - 1, pastMondays(home, today).length)
+  const weeks = Array.from({ length: WEEKS }, (_, place) =>
+    weekOf(home, shiftDay(today, 7 * (place - past))),
+  )
   return (
     <Card>
       <Row gap="xs" style={styles.chart}>
-        {WEEKS_BACK.map((back) => weekOf(home, shiftDay(today, -7 * back))).map(
-          ({ monday, hearts }) => (
-            <Column
-              key={monday}
-              accessible
-              role="img"
-              aria-label={`Week of ${shortDate(monday)}: ${counted(hearts, 'day')}`}
-              gap="xs"
-              fill
-            >
-              <View style={styles.plot}>
-                {hearts > 0 && (
-                  <Words as="strongNote" tone="quiet" centered limited>
-                    {hearts}
-                  </Words>
-                )}
-                <View
-                  style={hearts > 0 ? [styles.bar, { height: hearts * DAY_HEIGHT }] : styles.floor}
-                />
-              </View>
-              <Words as="small" tone="quiet" centered limited>
-                {shortDate(monday)}
-              </Words>
-            </Column>
-          ),
-        )}
+        {weeks.map(({ monday, hearts }) => (
+          <Column
+            key={monday}
+            accessible
+            role="img"
+            aria-label={`Week of ${shortDate(monday)}: ${counted(hearts, 'day')}`}
+            gap="xs"
+            fill
+          >
+            <View style={styles.plot}>
+              {hearts > 0 && (
+                <Words as="strongNote" tone="quiet" centered limited>
+                  {hearts}
+                </Words>
+              )}
+              <View
+                style={hearts > 0 ? [styles.bar, { height: hearts * DAY_HEIGHT }] : styles.floor}
+              />
+            </View>
+            <Words as="small" tone="quiet" centered limited>
+              {shortDate(monday)}
+            </Words>
+          </Column>
+        ))}
       </Row>
     </Card>
   )

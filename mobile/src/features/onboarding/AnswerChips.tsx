@@ -3,7 +3,6 @@ import { answerTo, NONE_OF_THESE, QUESTIONS, type Question, type QuestionKey } f
 import type { ReactElement } from 'react'
 import { useActions, useHome } from '../../store/homeStore'
 import { BigChoice } from '../../ui/BigChoice'
-import { absorbDoubleTap } from '../../ui/Glow'
 import { BatteryFullIcon, BatteryLowIcon, BatteryMediumIcon, type IconShape } from '../../ui/icons'
 import { Column } from '../../ui/Layout'
 import { ROOM_ICONS } from '../../ui/roomIcons'
@@ -32,9 +31,7 @@ export function AnswerChips({ questionKey, onSettled }: Props): ReactElement {
 
   function choose(value: string): void {
     answer(questionKey, many ? toggled(chosen, value) : [value])
-    if (many) return
-    absorbDoubleTap()
-    onSettled()
+    if (!many) onSettled()
   }
 
   return (

@@ -45,8 +45,10 @@ export function PlanScreen(): ReactElement {
   const preferences = usePreferences()
   const passed = useHomeState(passedToday)
   const plan = planOf(home, today)
-  const [energy, setEnergy] = useState(plan?.energy ?? preferences.energy)
-  const [minutes, setMinutes] = useState(plan?.minutes ?? preferences.planMinutes)
+  const [{ energy, minutes }, setSize] = useState({
+    energy: plan?.energy ?? preferences.energy,
+    minutes: plan?.minutes ?? preferences.planMinutes,
+  })
   const [fellBack, setFellBack] = useState(false)
   const helper = useHelper('aiPlan')
   const startRun = useStartRun('plan')
@@ -68,6 +70,12 @@ export function PlanScreen(): ReactElement {
       setFellBack(!keepPlan(answer?.steps ?? [])),
     )
   })
+
+  /** An answer on its way was for the earlier choice. */
+  function choose(size: Partial<Pick<PlanWish, 'energy' | 'minutes'>>): void {
+    helper.stopWaiting()
+    setSize({ energy, minutes, ...size })
+  }
 
   function skipHelper(): void {
     helper.stopWaiting()
@@ -95,14 +103,14 @@ export function PlanScreen(): ReactElement {
         perRow={3}
         options={ENERGY_CHOICES}
         chosen={energy}
-        onChoose={setEnergy}
+        onChoose={(chosen) => choose({ energy: chosen })}
       />
       <Choices
         label="Time you have"
         perRow={4}
         options={minuteChoices(PLAN_MINUTES)}
         chosen={minutes}
-        onChoose={setMinutes}
+        onChoose={(chosen) => choose({ minutes: chosen })}
       />
       {helper.waiting ? (
         <HelperWaiting title="Making your plan" onSkip={skipHelper} />

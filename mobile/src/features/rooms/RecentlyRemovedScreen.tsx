@@ -14,7 +14,7 @@ import { counted, relativeDay } from '../../ui/wording'
 function describe({ kind, others, deletedAt }: RemovedItem, today: Day): string {
   const what = {
     room: others > 0 ? `Room with ${counted(others, 'task')}` : 'Room',
-    task: 'Task',
+    task: others > 0 ? counted(others + 1, 'task') : 'Task',
     step: others > 0 ? counted(others + 1, 'step') : 'Step',
   }[kind]
   return `${what} · removed ${relativeDay(dayOf(deletedAt), today)}`

@@ -9,9 +9,9 @@ import { Band } from '../../ui/Headers'
 import { IconButton } from '../../ui/IconButton'
 import { EllipsisIcon, PlusIcon } from '../../ui/icons'
 import { Column } from '../../ui/Layout'
-import { Leave } from '../../ui/Leave'
 import type { ScreenProps } from '../../ui/routes'
 import { Screen } from '../../ui/Screen'
+import { useLeaveWhenRemoved } from '../../ui/useLeaveWhenRemoved'
 import { openTaskCount } from '../../ui/wording'
 import { HelperPrivacy } from '../helper/HelperStates'
 import { ScanButton } from '../scan/ScanButton'
@@ -21,14 +21,12 @@ import { TaskIdeas } from '../tasks/TaskIdeas'
 import { TaskRow } from '../tasks/TaskRow'
 import { RoomActions } from './RoomActions'
 
-export function RoomScreen({ route }: ScreenProps<'Room'>): ReactElement {
+export function RoomScreen({ route }: ScreenProps<'Room'>): ReactElement | undefined {
   const { home, today } = useHomeInView()
-  const room = findRoom(home, route.params.roomId)
-  return room ? (
-    <RoomDetail key={room.id} room={room} tasks={progressIn(home, room.id, today)} />
-  ) : (
-    <Leave />
-  )
+  const { roomId } = route.params
+  const room = home.get('room', roomId)
+  useLeaveWhenRemoved(!findRoom(home, roomId))
+  return room && <RoomDetail key={roomId} room={room} tasks={progressIn(home, roomId, today)} />
 }
 
 function RoomDetail({ room, tasks }: { room: Room; tasks: TaskProgress[] }): ReactElement {

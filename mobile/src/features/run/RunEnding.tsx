@@ -1,5 +1,5 @@
 /** How a run ends: with what got done, and kindly when that is nothing. Ticks still count here. */
-import { addFiveMinutes, runTicks, startTimer, tinyThingsDone } from '@sunpatch/core'
+import { runTicks, tinyThingsDone } from '@sunpatch/core'
 import { useEffect, type ReactElement } from 'react'
 import { useActions, useHome } from '../../store/homeStore'
 import { Announced } from '../../ui/Announced'
@@ -8,7 +8,6 @@ import { RowsCard, Section } from '../../ui/Card'
 import { CheckRow } from '../../ui/CheckRow'
 import { Bar } from '../../ui/Headers'
 import { Hero } from '../../ui/Hero'
-import { PlusIcon } from '../../ui/icons'
 import { useGo } from '../../ui/routes'
 import { Screen } from '../../ui/Screen'
 import { whereAndHowLong } from '../../ui/wording'
@@ -42,14 +41,11 @@ export function RunEnding({ control }: { control: RunControl }): ReactElement {
       footer={
         <>
           <Button label={first ? 'Continue' : 'Back to Today'} onPress={control.end} />
-          {timeIsUp && left.length > 0 && (
+          {left.length > 0 && (
             <Button
               look="soft"
-              icon={PlusIcon}
-              label="5 more minutes"
-              onPress={() =>
-                control.moveTimer((timer, now) => startTimer(addFiveMinutes(timer, now), now))
-              }
+              label={timeIsUp ? '5 more minutes' : 'Keep going'}
+              onPress={control.goOn}
             />
           )}
           {run.mode === 'cantStart' && left.length === 0 && (

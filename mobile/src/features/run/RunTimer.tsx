@@ -54,7 +54,7 @@ export function RunTimer({ control, size }: Props): ReactElement | null {
             />
           </Row>
           <Words as="note" centered>
-            {paused ? 'Paused. Take all the time you need.' : lines[finished.size % lines.length]}
+            {paused ? "Paused. I'll keep your place." : lines[finished.size % lines.length]}
           </Words>
         </>
       )}

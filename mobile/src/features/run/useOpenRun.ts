@@ -1,5 +1,6 @@
 /** Opens the runs that need no choosing first. One of the same kind that is under way is resumed. */
 import {
+  canResume,
   cantStartOffer,
   newRun,
   offerBuiltIn,
@@ -10,6 +11,7 @@ import {
   totalMinutes,
   type Home,
   type Run,
+  type RunMode,
 } from '@sunpatch/core'
 import { moment } from '../../adapters/clock'
 import { useHomeStore } from '../../store/homeStore'
@@ -18,6 +20,10 @@ import { useGo } from '../../ui/routes'
 type ReadyMode = 'cantStart' | 'oneKind' | 'reset' | 'panic'
 
 const RESET_MINUTES = 5
+const REACHED_THROUGH: Partial<Record<RunMode, ReadyMode>> = {
+  panicTimed: 'panic',
+  oneKind: 'cantStart',
+}
 
 export function draftRun(mode: ReadyMode, home: Home): Run {
   const now = moment()
@@ -34,6 +40,9 @@ export function useOpenRun(): (mode: ReadyMode) => void {
   const store = useHomeStore()
   return (mode) => {
     const { home, notes } = store.getState()
-    go.navigate('Run', { run: notes.run?.mode === mode ? notes.run : draftRun(mode, home) })
+    const { run } = notes
+    const resumes =
+      run && (REACHED_THROUGH[run.mode] ?? run.mode) === mode && canResume(home, run, moment())
+    go.navigate('Run', { run: resumes ? run : draftRun(mode, home) })
   }
 }

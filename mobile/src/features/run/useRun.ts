@@ -1,8 +1,10 @@
 /** A run on screen. It is only a draft, and records nothing, until Start or the first tick. */
 import {
+  addFiveMinutes,
   finishedOffers,
   msLeft,
   pauseTimer,
+  startTimer,
   type Offer,
   type Run,
   type Timer,
@@ -26,6 +28,8 @@ export interface RunControl {
   tick(offer: Offer): string | undefined
   toggle(offer: Offer): void
   stop(): void
+  /** Goes on after a stop, or with five more minutes after the timer. */
+  goOn(): void
   end(): void
 }
 
@@ -81,6 +85,12 @@ export function useRun(draft: Run, onEnded: () => void): RunControl {
     stop() {
       moveTimer(pauseTimer)
       setStopped(true)
+    },
+    goOn() {
+      moveTimer((timer, now) =>
+        timer.started ? startTimer(timeIsUp ? addFiveMinutes(timer, now) : timer, now) : timer,
+      )
+      setStopped(false)
     },
     end() {
       actions.endRun(run.id)

@@ -39,10 +39,8 @@ export function BreakdownSheet({ task, onClose }: Props): ReactElement {
     .filter((step) => !progress.openSteps.includes(step))
     .map(({ text }) => text)
 
-  function show(steps: readonly StepDraft[] = suggestSteps(task.title)): void {
-    setDrafts(
-      steps.filter(({ text }) => !doneSteps.includes(text)).map((step, key) => ({ ...step, key })),
-    )
+  function show(steps: readonly StepDraft[] = suggestSteps(task.title, doneSteps)): void {
+    setDrafts(steps.map((step, key) => ({ ...step, key })))
   }
 
   const ask = useEffectEvent(() => {

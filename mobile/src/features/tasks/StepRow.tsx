@@ -1,9 +1,9 @@
 /** A step in Task detail. Its grip drags it; its edit sheet moves it without dragging. */
-import { offerStep, type Step } from '@sunpatch/core'
+import type { Step } from '@sunpatch/core'
 import { memo, type ReactElement } from 'react'
 import { Pressable, StyleSheet, View } from 'react-native'
 import { useReorderableDrag } from 'react-native-reorderable-list'
-import { useHomeStore } from '../../store/homeStore'
+import { useActions } from '../../store/homeStore'
 import { CheckRow } from '../../ui/CheckRow'
 import { Icon } from '../../ui/Icon'
 import { IconButton } from '../../ui/IconButton'
@@ -18,14 +18,9 @@ interface Props {
 }
 
 export const StepRow = memo(function StepRow({ step, done, onEdit }: Props): ReactElement {
-  const store = useHomeStore()
+  const { tickStep, untick } = useActions()
   const drag = useReorderableDrag()
-
-  function toggle(): void {
-    const { home, tick, untick } = store.getState()
-    if (done) untick(step)
-    else tick(offerStep(home, step))
-  }
+  const toggle = (): void => (done ? untick(step) : tickStep(step))
 
   return (
     <Row wrap gap="none" style={styles.row}>

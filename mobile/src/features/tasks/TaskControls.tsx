@@ -1,5 +1,5 @@
 /** The end of Task detail: more steps, when it comes back, putting it away and deleting it. */
-import type { TaskProgress } from '@sunpatch/core'
+import { stepsLeft, type TaskProgress } from '@sunpatch/core'
 import { useState, type ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
 import { useActions } from '../../store/homeStore'
@@ -9,6 +9,7 @@ import { Choices } from '../../ui/Choices'
 import {
   ArchiveIcon,
   ArchiveRestoreIcon,
+  CheckIcon,
   PlusIcon,
   RotateCcwIcon,
   SparklesIcon,
@@ -64,6 +65,14 @@ export function TaskControls({ progress, onAddStep }: Props): ReactElement {
         label="Add step"
         onPress={onAddStep}
       />
+      {steps.length === 0 && (
+        <Button
+          look="soft"
+          icon={CheckIcon}
+          label="I already did it"
+          onPress={() => stepsLeft(progress).forEach(actions.tickStep)}
+        />
+      )}
       <Button look="link" icon={SparklesIcon} label="Break it down" {...breakDown} />
       <HelperPrivacy sends="task" />
       <Choices

@@ -1,15 +1,12 @@
 /** A task in Room detail, with the one action that suits its state. */
 import type { Task, TaskProgress } from '@sunpatch/core'
 import { memo, type ReactElement } from 'react'
-import { StyleSheet } from 'react-native'
 import { useActions, useHomeState } from '../../store/homeStore'
 import { Button } from '../../ui/Button'
-import { SparklesIcon } from '../../ui/icons'
 import { ListRow } from '../../ui/ListRow'
 import { Pill } from '../../ui/Pill'
 import { useGo } from '../../ui/routes'
-import { space } from '../../ui/theme'
-import { useHelperAction } from '../premium/usePremiumAction'
+import { BreakdownButton } from './BreakdownButton'
 import { comesBackWords, stepsDoneWords } from './taskWords'
 
 interface Props {
@@ -22,7 +19,6 @@ export const TaskRow = memo(function TaskRow({ progress, onBreakDown }: Props): 
   const { doAgain, setArchived } = useActions()
   const today = useHomeState((state) => state.today)
   const { task, status, openSteps } = progress
-  const breakDown = useHelperAction(() => onBreakDown(task))
   const row = { title: task.title, onPress: () => go.navigate('Task', { taskId: task.id }) }
   const chip = (label: string, onPress: () => void): ReactElement => (
     <Button
@@ -47,24 +43,11 @@ export const TaskRow = memo(function TaskRow({ progress, onBreakDown }: Props): 
   }
   const [next] = openSteps
   return (
-    <>
-      <ListRow
-        {...row}
-        detail={next ? `Next: ${next.text}` : 'No steps yet'}
-        end={next && <Pill label={stepsDoneWords(progress)} />}
-      />
-      <Button
-        look="quiet"
-        icon={SparklesIcon}
-        label="Break it down"
-        hint={task.title}
-        style={styles.breakDown}
-        {...breakDown}
-      />
-    </>
+    <ListRow
+      {...row}
+      detail={next ? `Next: ${next.text}` : 'No steps yet'}
+      afterTitle={next && <Pill label={stepsDoneWords(progress)} />}
+      beside={<BreakdownButton title={task.title} onPress={() => onBreakDown(task)} />}
+    />
   )
-})
-
-const styles = StyleSheet.create({
-  breakDown: { alignSelf: 'flex-start', marginLeft: space.xs, marginTop: -space.m },
 })

@@ -1,22 +1,26 @@
 /** Task detail: a checklist of steps to tick, reorder, edit, add and delete. */
-import { findProgress, type Step, type TaskProgress } from '@sunpatch/core'
+import { isKept, progressOf, type Step, type TaskProgress } from '@sunpatch/core'
 import { useState, type ReactElement } from 'react'
 import { Gesture } from 'react-native-gesture-handler'
 import ReorderableList from 'react-native-reorderable-list'
 import { useActions, useHomeState } from '../../store/homeStore'
 import { CardSlice } from '../../ui/Card'
 import { BackBar } from '../../ui/Headers'
-import { Leave } from '../../ui/Leave'
 import type { ScreenProps } from '../../ui/routes'
 import { LIST_PADDING, Screen } from '../../ui/Screen'
+import { useLeaveWhenRemoved } from '../../ui/useLeaveWhenRemoved'
 import { StepRow } from './StepRow'
 import { StepSheet } from './StepSheet'
 import { TaskControls } from './TaskControls'
 import { TaskSummary } from './TaskSummary'
 
-export function TaskScreen({ route }: ScreenProps<'Task'>): ReactElement {
-  const progress = useHomeState(({ home, today }) => findProgress(home, route.params.taskId, today))
-  return progress ? <TaskDetail progress={progress} /> : <Leave />
+export function TaskScreen({ route }: ScreenProps<'Task'>): ReactElement | undefined {
+  const progress = useHomeState(({ home, today }) => {
+    const task = home.get('task', route.params.taskId)
+    return task && progressOf(home, task, today)
+  })
+  useLeaveWhenRemoved(!progress || !isKept(progress.task))
+  return progress && <TaskDetail progress={progress} />
 }
 
 function TaskDetail({ progress }: { progress: TaskProgress }): ReactElement {

@@ -49,7 +49,7 @@ export function TaskSummary({ progress }: { progress: TaskProgress }): ReactElem
           label="Task name"
           name={task.title}
           limit={TEXT_LIMITS.task}
-          onSave={(title) => renameTask(task, title)}
+          onSave={(title) => renameTask(progress, title)}
           onClose={() => setRenaming(false)}
         />
       )}

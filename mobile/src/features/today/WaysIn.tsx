@@ -44,10 +44,15 @@ function Shortcut({
 }: GatedAction & { icon: IconShape; label: string }): ReactElement {
   const styles = useStyles()
   return (
-    <Tappable {...press} style={[styles.shortcut, { flexBasis: useTextWidth(88) }]}>
+    <Tappable {...press} saysWhy style={[styles.shortcut, { flexBasis: useTextWidth(88) }]}>
       <Column gap="none" centered>
-        <Icon shape={icon} size={24} />
-        <Words as="strongNote" centered style={styles.label}>
+        <Icon shape={icon} tone={press.disabled ? 'outline' : 'action'} size={24} />
+        <Words
+          as="strongNote"
+          tone={press.disabled ? 'outline' : 'ink'}
+          centered
+          style={styles.label}
+        >
           {label}
         </Words>
         {tag ? (

@@ -17,7 +17,9 @@ export function roomsSlice(get: GetBase): RoomsSlice {
       get().write([{ kind: 'room', data: room }])
       return room
     },
-    renameRoom: (room, name) => get().write(renameRoom(room, name)),
+    // A sync may have changed the room while its new name was being typed.
+    renameRoom: (room, name) =>
+      get().write(renameRoom(get().home.get('room', room.id) ?? room, name)),
     removeRoom(room) {
       const { id, changes } = removeRoom(get().home, room, moment())
       get().write(changes)

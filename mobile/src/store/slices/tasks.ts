@@ -3,6 +3,7 @@ import {
   editTask,
   newTask,
   removeTask,
+  renameTask,
   setRepeat,
   type Task,
   type TaskDraft,
@@ -13,7 +14,7 @@ import type { GetBase } from './base'
 
 export interface TasksSlice {
   addTask(roomId: string, draft: TaskDraft): Task
-  renameTask(task: Task, title: string): void
+  renameTask(progress: TaskProgress, title: string): void
   setArchived(tasks: readonly Task[], archived: boolean): void
   setRepeat(progress: TaskProgress, days: number | undefined): void
   doAgain(progress: TaskProgress): void
@@ -27,7 +28,7 @@ export function tasksSlice(get: GetBase): TasksSlice {
       get().write(changes)
       return task
     },
-    renameTask: (task, title) => get().write(editTask(task, { title })),
+    renameTask: (progress, title) => get().write(renameTask(progress, title)),
     setArchived(tasks, archived) {
       const { home, write } = get()
       // Undo calls this seconds later, when a task may have changed.

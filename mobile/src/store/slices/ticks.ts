@@ -1,5 +1,6 @@
 import {
   freeSession,
+  offerStep,
   runSession,
   tickOffer,
   undoTick,
@@ -16,6 +17,7 @@ import type { GetBase } from './base'
 export interface TicksSlice {
   /** Returns the tick's id, or nothing if the step was already done. */
   tick(offer: Offer, run?: Run): string | undefined
+  tickStep(step: Step): void
   untick(step: Step): void
   /** Returns the way to put the tick back. */
   undoTick(tickId: string): () => void
@@ -29,17 +31,20 @@ export function ticksSlice(get: GetBase): TicksSlice {
     return id
   }
 
+  function tick(offer: Offer, run?: Run): string | undefined {
+    const { home, write } = get()
+    const now = moment()
+    const session = run ? runSession(home, run, now) : freeSession(home, deviceId(), now)
+    const ticked = tickOffer(home, offer, session, now)
+    if (!ticked) return undefined
+    write(ticked.changes)
+    softTap()
+    return ticked.tickId
+  }
+
   return {
-    tick(offer, run) {
-      const { home, write } = get()
-      const now = moment()
-      const session = run ? runSession(home, run, now) : freeSession(home, deviceId(), now)
-      const ticked = tickOffer(home, offer, session, now)
-      if (!ticked) return undefined
-      write(ticked.changes)
-      softTap()
-      return ticked.tickId
-    },
+    tick,
+    tickStep: (step) => void tick(offerStep(get().home, step)),
     untick: (step) => get().write(untickStep(get().home, step, moment())),
     undoTick(tickId) {
       const { home, write } = get()
