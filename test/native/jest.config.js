@@ -3,7 +3,6 @@ const path = require('node:path')
 const { moduleNameMapper } = require('@react-native/jest-preset')
 const android = require('jest-expo/android/jest-preset')
 const ios = require('jest-expo/ios/jest-preset')
-const babel = require('../../mobile/babel.config')
 
 const SCRIPTS = '\\.[jt]sx?$'
 /** The packages that reach a phone as ES modules or as source. */
@@ -19,8 +18,10 @@ const UNBUILT = [
   'stemmer',
 ]
 
+const configFile = require.resolve('../../mobile/babel.config')
 const plugins = [
-  ...babel.env.production.plugins,
+  // As in a release.
+  'react-native-paper/babel',
   // Metro loads `import()` itself. Jest needs it turned into `require`.
   require.resolve('@babel/plugin-transform-dynamic-import'),
 ]
@@ -37,7 +38,7 @@ function project(platform, preset) {
     testMatch: [`**/${platform}.test.ts`],
     transform: {
       ...assets,
-      '\\.m?[jt]sx?$': ['babel-jest', { caller, presets: babel.presets, plugins }],
+      '\\.m?[jt]sx?$': ['babel-jest', { caller, configFile, plugins }],
     },
     transformIgnorePatterns: [`/node_modules/(?!${UNBUILT.join('|')})`],
     // Without jest-expo's alias for an icon package that the app does not have.
