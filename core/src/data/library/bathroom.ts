@@ -52,7 +52,13 @@ export const BATHROOM: readonly LibraryTask[] = [
     steps: [
       step('Lift hair out of the sink with a tissue', 1, 3, 'Make one swipe', 'Take a tissue'),
       step('Scrub toothpaste off the basin', 2, 4, 'Scrub one spot', 'Run water in the basin'),
-      step('Buff the bathroom faucet dry', 1, 3, 'Buff one handle', 'Find a dry cloth'),
+      step(
+        'Shine the bathroom faucet with a dry cloth',
+        1,
+        3,
+        'Buff one handle',
+        'Find a dry cloth',
+      ),
       step('Rinse out the toothbrush cup', 1, 1, 'Fill the cup to soak', 'Lift out the toothbrush'),
     ],
   },
@@ -67,7 +73,13 @@ export const BATHROOM: readonly LibraryTask[] = [
     demands: ['bending', 'smells'],
     alsoCalled: ['scrub toilets', 'clean the loo', 'toilet bowl', 'lavatory', 'commode'],
     steps: [
-      step('Wipe the toilet handle and tank', 1, 2, 'Wipe the handle', 'Tear off a paper towel'),
+      step(
+        'Wipe the toilet handle and tank with a fresh paper towel',
+        1,
+        2,
+        'Wipe the handle',
+        'Tear off a paper towel',
+      ),
       step(
         'Wipe the toilet seat, wearing gloves',
         2,
@@ -127,7 +139,7 @@ export const BATHROOM: readonly LibraryTask[] = [
     steps: [
       step('Take empty bottles out of the shower', 1, 3, 'Take out one empty', 'Shake one bottle'),
       step(
-        'Sponge the shower walls with one cleaner only',
+        'Sponge and rinse the shower walls, with one cleaner only',
         6,
         4,
         'Sponge one patch',
@@ -155,14 +167,14 @@ export const BATHROOM: readonly LibraryTask[] = [
     alsoCalled: ['clean the bath', 'clean bathtub', 'wash the tub'],
     steps: [
       step('Clear the edge of the tub', 1, 3, 'Clear one corner', 'Move one bottle'),
-      step('Scrub the ring around the tub', 5, 4, 'Scrub one end', 'Soap a sponge'),
       step(
-        'Rinse the tub until nothing feels slick',
-        2,
-        3,
-        'Rinse the drain end',
-        'Turn on the tub faucet',
+        'Scrub the ring around the tub and rinse until nothing feels slick',
+        7,
+        4,
+        'Scrub one end',
+        'Soap a sponge',
       ),
+      step('Wipe the tub faucet and handles', 2, 2, 'Wipe one handle', 'Lay a cloth on the tub'),
     ],
   },
   {
@@ -206,13 +218,19 @@ export const BATHROOM: readonly LibraryTask[] = [
     steps: [
       step('Dust the edges of the mirror', 1, 1, 'Dust the bottom edge', 'Pick up a duster'),
       step(
-        'Wipe mirror spots with a damp cloth',
-        2,
+        'Wipe mirror spots with a damp cloth and buff dry',
+        3,
         4,
         'Wipe one spot',
         'Dampen a corner of a cloth',
       ),
-      step('Buff the mirror with a dry cloth', 1, 3, 'Buff one circle', 'Get a dry cloth'),
+      step(
+        'Rub fingerprints off the mirror with a dry cloth',
+        1,
+        3,
+        'Rub off one fingerprint',
+        'Get a dry cloth',
+      ),
     ],
   },
   {
@@ -284,7 +302,7 @@ export const BATHROOM: readonly LibraryTask[] = [
       step(
         'Tip the bathroom trash into a big bag',
         1,
-        4,
+        3,
         'Open a big bag',
         'Pull the little can closer',
       ),
@@ -301,21 +319,21 @@ export const BATHROOM: readonly LibraryTask[] = [
     demands: ['bending', 'wetHands'],
     alsoCalled: ['clean grout', 'scrub tiles', 'clean bathroom tile'],
     steps: [
+      step('Wipe the soap film off a few tiles', 2, 2, 'Wipe one tile', 'Wet a cloth'),
       step(
-        'Stir baking soda and water into a grout paste',
-        2,
-        1,
-        'Spoon baking soda into a cup',
+        'Scrub a patch of grout with baking soda and water, rinsing well',
+        10,
+        3,
+        'Scrub around one tile',
         'Find the baking soda',
       ),
       step(
-        'Scrub a patch of grout with an old toothbrush',
-        8,
+        'Brush out one tiled corner with an old toothbrush',
         3,
-        'Scrub around one tile',
+        2,
+        'Make five strokes',
         'Wet the old toothbrush',
       ),
-      step('Wipe the tiles with plain water', 3, 3, 'Wipe four tiles', 'Wet a cloth'),
     ],
   },
   {
@@ -336,7 +354,7 @@ export const BATHROOM: readonly LibraryTask[] = [
         'Open the door',
       ),
       step(
-        'Scrub small mold spots with soapy water, in gloves and a mask',
+        'Scrub small mold spots with soapy water, in gloves and a mask, while the room airs',
         6,
         4,
         'Put on gloves and a mask',
@@ -385,7 +403,7 @@ export const BATHROOM: readonly LibraryTask[] = [
         'Find a plastic drain hook',
       ),
       step(
-        'Run warm tap water down the slow drain',
+        'Run warm tap water to see how fast the drain empties',
         2,
         1,
         'Run water for ten seconds',
@@ -403,18 +421,18 @@ export const BATHROOM: readonly LibraryTask[] = [
     demands: ['standing', 'reaching', 'wetHands'],
     alsoCalled: ['clean shower liner', 'change shower curtain', 'replace curtain liner'],
     steps: [
-      step('Unhook the shower curtain', 2, 1, 'Undo three hooks', 'Undo one hook'),
+      step('Wipe the shower curtain rod', 2, 2, 'Wipe one end of the rod', 'Dampen a cloth'),
       step(
-        'Start a gentle wash for the shower curtain',
+        'Unhook the shower curtain and start a gentle wash',
+        4,
         3,
-        2,
-        'Take the curtain to the washer',
+        'Undo three hooks',
         'Read the curtain label',
       ),
       step(
-        'Hang a clean shower curtain, spread wide',
+        'Rehang the shower curtain once its wash has ended',
         4,
-        4,
+        3,
         'Fasten three hooks',
         'Fasten one hook',
       ),

@@ -137,13 +137,12 @@ export const BEDROOM: readonly LibraryTask[] = [
         'Swap one pillowcase',
         'Find a clean pillowcase',
       ),
-      step('Strip the used sheets off the bed', 2, 2, 'Free one corner', 'Fold back the covers'),
       step(
-        'Put a clean fitted sheet on the bed',
-        4,
+        'Strip the bed and put on a clean fitted sheet',
         5,
-        'Hook on one corner',
-        'Lay a clean sheet on the bed',
+        5,
+        'Free one corner of the used sheet',
+        'Find a clean fitted sheet',
       ),
       step(
         'Put on a clean top sheet or duvet cover',
@@ -235,7 +234,7 @@ export const BEDROOM: readonly LibraryTask[] = [
       step(
         'Nudge things out from under the bed with a broom',
         2,
-        2,
+        3,
         'Nudge out one thing',
         'Peek under the bed',
       ),
@@ -259,7 +258,7 @@ export const BEDROOM: readonly LibraryTask[] = [
     demands: ['standing', 'bending', 'lifting', 'noise'],
     alsoCalled: ['clean mattress', 'flip the mattress', 'rotate mattress', 'air the bed'],
     steps: [
-      step('Uncover the mattress to air', 2, 1, 'Uncover one end', 'Move the pillows'),
+      step('Uncover the mattress to air', 2, 2, 'Uncover one end', 'Move the pillows'),
       step('Vacuum the top of the mattress', 5, 2, 'Vacuum one seam', 'Fit the upholstery tool'),
       step(
         'Dab mattress marks with a barely damp cloth',

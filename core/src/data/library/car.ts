@@ -92,11 +92,11 @@ export const CAR: readonly LibraryTask[] = [
       'clean car windows',
     ],
     steps: [
-      step('Hose the loose dirt off the car', 2, 3, 'Rinse the hood', 'Turn on the hose'),
+      step('Hose the loose dirt off the car', 2, 4, 'Rinse the hood', 'Turn on the hose'),
       step(
         'Sponge the car with car soap, rinsing as you go',
         15,
-        5,
+        4,
         'Wash one door',
         'Fill a bucket',
       ),

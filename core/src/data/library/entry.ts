@@ -193,8 +193,20 @@ export const ENTRY: readonly LibraryTask[] = [
     demands: [],
     alsoCalled: ['polish shoes', 'clean boots', 'wash trainers', 'clean sneakers'],
     steps: [
-      step('Set dirty shoes on some old paper', 1, 1, 'Spread out the paper', 'Choose one pair'),
-      step('Brush dry dirt off your shoes', 3, 3, 'Brush one shoe', 'Find an old brush'),
+      step(
+        'Tap the grit out of one pair of shoes over the trash',
+        1,
+        1,
+        'Tap out one shoe',
+        'Choose one pair',
+      ),
+      step(
+        'Brush dry dirt off your shoes over some old paper',
+        3,
+        3,
+        'Brush one shoe',
+        'Find an old brush',
+      ),
       step('Rub the scuffs on your shoes with a cloth', 4, 2, 'Rub one toe', 'Pick up one shoe'),
     ],
   },

@@ -59,11 +59,11 @@ export const FLOORS: readonly LibraryTask[] = [
       step(
         'Pick up small things the vacuum could swallow',
         2,
-        3,
+        4,
         'Pick up three things',
         'Pick up one thing',
       ),
-      step('Vacuum the middle of the room', 4, 5, 'Vacuum one strip', 'Get the vacuum out'),
+      step('Vacuum the middle of the room', 4, 4, 'Vacuum one strip', 'Get the vacuum out'),
       step('Vacuum along the walls', 4, 2, 'Vacuum one corner', 'Fit the narrow nozzle'),
       step(
         'Vacuum around the furniture legs',
@@ -85,15 +85,27 @@ export const FLOORS: readonly LibraryTask[] = [
     demands: ['standing', 'bending'],
     alsoCalled: ['sweeping', 'sweep kitchen', 'brush the floor', 'dust mop', 'swiffer'],
     steps: [
-      step('Sweep the open floor into one pile', 2, 4, 'Make three strokes', 'Get the broom'),
       step(
-        'Sweep out the corners of the room',
+        'Sweep the crumbs you can see into a dustpan',
+        2,
+        4,
+        'Make three strokes',
+        'Get the broom',
+      ),
+      step(
+        'Sweep the open floor and scoop up the pile',
+        4,
+        4,
+        'Sweep one small square',
+        'Find the dustpan',
+      ),
+      step(
+        'Sweep the dust in the corners into a dustpan',
         3,
         2,
         'Sweep one corner',
         'Take the broom to a corner',
       ),
-      step('Brush floor dirt into the dustpan', 1, 4, 'Brush up one scoop', 'Find the dustpan'),
     ],
   },
   {
@@ -114,16 +126,21 @@ export const FLOORS: readonly LibraryTask[] = [
       'clean hardwood floors',
     ],
     steps: [
-      step('Move mats and chairs aside for mopping', 2, 1, 'Move one mat', 'Nudge one chair'),
-      step('Rub sticky floor spots with a wet rag', 3, 3, 'Rub one spot', 'Wet a rag'),
+      step('Rub sticky floor spots with a wet rag', 2, 4, 'Rub one spot', 'Wet a rag'),
       step(
-        'Mop toward the door, staying on dry floor',
-        8,
-        5,
+        'Move mats and chairs aside and sweep up loose dirt',
+        4,
+        4,
+        'Move one mat',
+        'Nudge one chair',
+      ),
+      step(
+        'Mop toward the door, staying on dry floor, and rinse the mop',
+        10,
+        4,
         'Mop one small square',
         'Get the mop out',
       ),
-      step('Rinse the mop head', 2, 1, 'Give the mop one rinse', 'Take the mop to the sink'),
     ],
   },
   {

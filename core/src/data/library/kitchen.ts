@@ -101,7 +101,13 @@ export const KITCHEN: readonly LibraryTask[] = [
       step('Stack the plates on the table', 1, 4, 'Stack two plates', 'Put a fork on a plate'),
       step('Pile up the papers on the table', 2, 4, 'Pile up three papers', 'Pick up one paper'),
       step('Put table clutter in a basket', 3, 5, 'Clear one place to eat', 'Move one thing aside'),
-      step('Wipe the crumbs off the table', 1, 3, 'Wipe where you sit', 'Pick up a napkin'),
+      step(
+        'Wipe crumbs off the open parts of the table',
+        1,
+        3,
+        'Wipe where you sit',
+        'Pick up a napkin',
+      ),
     ],
   },
   {
@@ -133,8 +139,8 @@ export const KITCHEN: readonly LibraryTask[] = [
         'Drop in one spoon',
       ),
       step(
-        'Start the dishwasher with its detergent',
-        1,
+        'Load any last dishes and start the dishwasher with detergent',
+        3,
         1,
         'Add the detergent',
         'Get the detergent out',
@@ -197,8 +203,13 @@ export const KITCHEN: readonly LibraryTask[] = [
         'Find the dish soap',
       ),
       step('Wash the cutting boards', 3, 3, 'Wash one board', 'Put one board by the sink'),
-      step('Scrub the cooled pots and pans', 8, 5, 'Scrub the easiest pot', 'Rinse one lid'),
-      step('Dry the wet pans with a towel', 2, 2, 'Dry one pan', 'Get a dish towel'),
+      step(
+        'Scrub and dry the cooled pots and pans',
+        10,
+        5,
+        'Scrub the easiest pot',
+        'Rinse one lid',
+      ),
     ],
   },
   {
@@ -215,7 +226,7 @@ export const KITCHEN: readonly LibraryTask[] = [
       step(
         'Brush crumbs off the cold stove',
         1,
-        3,
+        4,
         'Brush off one cold burner',
         'Check that the stove is off',
       ),
@@ -254,7 +265,7 @@ export const KITCHEN: readonly LibraryTask[] = [
         'Lift out the strainer',
         'Put on rubber gloves',
       ),
-      step('Move dishes out of the sink', 2, 3, 'Move the cups out', 'Lift out one dish'),
+      step('Move dishes out of the sink', 2, 4, 'Move the cups out', 'Lift out one dish'),
       step(
         'Scrub the kitchen sink with dish soap',
         3,
@@ -376,8 +387,13 @@ export const KITCHEN: readonly LibraryTask[] = [
         'Put in one cold thing',
         'Set a bag by the fridge',
       ),
-      step('Shelve the dry groceries', 4, 4, 'Shelve three things', 'Take out one box'),
-      step('Stuff empty grocery bags into one bag', 1, 3, 'Stuff in two bags', 'Pick up one bag'),
+      step(
+        'Shelve the dry groceries and put the bags away',
+        5,
+        4,
+        'Shelve three things',
+        'Take out one box',
+      ),
     ],
   },
   {
@@ -391,10 +407,10 @@ export const KITCHEN: readonly LibraryTask[] = [
     alsoCalled: ['organize tupperware', 'sort food containers', 'plastic lids'],
     steps: [
       step(
-        'Set the food containers by a seat',
+        'Nest the food containers that share a shape',
         2,
-        1,
-        'Set out three containers',
+        3,
+        'Nest two containers',
         'Take out one container',
       ),
       step('Pair each food container with a lid', 5, 3, 'Make one pair', 'Pick up one lid'),
@@ -500,10 +516,10 @@ export const KITCHEN: readonly LibraryTask[] = [
     alsoCalled: ['clean backsplash', 'degrease the splashback', 'wipe kitchen tiles'],
     steps: [
       step(
-        'Slide the jars away from the kitchen wall',
-        1,
-        1,
-        'Slide one jar forward',
+        'Wipe the jars along the kitchen wall',
+        2,
+        2,
+        'Wipe one jar',
         'Choose one stretch of wall',
       ),
       step(
@@ -570,25 +586,18 @@ export const KITCHEN: readonly LibraryTask[] = [
       step(
         'Empty the water bottles and take off the lids',
         2,
-        2,
+        3,
         'Empty one water bottle',
         'Find your water bottle',
       ),
       step(
-        'Scrub inside each water bottle with hot suds',
-        4,
+        'Wash each water bottle in hot suds and leave open to dry',
+        5,
         3,
         'Shake some suds in one bottle',
         'Put a drop of soap in one bottle',
       ),
       step('Brush the straws and lid seals', 3, 1, 'Rinse one straw', 'Pull out one straw'),
-      step(
-        'Stand the water bottles upside down to dry',
-        1,
-        2,
-        'Turn one bottle over',
-        'Lay out a dish towel',
-      ),
     ],
   },
 ]

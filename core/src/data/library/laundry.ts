@@ -26,12 +26,17 @@ export const LAUNDRY: readonly LibraryTask[] = [
       step(
         'Empty the pockets of the dirty clothes',
         2,
-        1,
+        2,
         'Check one pair of pants',
         'Check one pocket',
       ),
-      step('Load the washing machine', 3, 3, 'Put in one armful', 'Open the washer'),
-      step('Start the washer with detergent', 1, 1, 'Add the detergent', 'Find the detergent'),
+      step(
+        'Load the washer and start a wash with detergent',
+        4,
+        2,
+        'Put in one armful',
+        'Open the washer',
+      ),
     ],
   },
   {
@@ -68,7 +73,7 @@ export const LAUNDRY: readonly LibraryTask[] = [
         'Hang one thing',
         'Shake out one shirt',
       ),
-      step('Put wet laundry in the dryer or on a rack', 4, 3, 'Move one armful', 'Move one sock'),
+      step('Put wet laundry in the dryer or on a rack', 4, 2, 'Move one armful', 'Move one sock'),
     ],
   },
   {
@@ -144,13 +149,12 @@ export const LAUNDRY: readonly LibraryTask[] = [
       step('Pick out three things to iron', 1, 1, 'Pick out one shirt', 'Read one care label'),
       step('Set up the ironing board', 2, 1, 'Get the board out', 'Clear a spot for the board'),
       step(
-        'Iron one outfit, unplugging the iron when you stop',
-        8,
-        3,
+        'Iron and hang one outfit, unplugging the iron when you stop',
+        10,
+        1,
         'Lay one shirt on the board',
         'Set out the cold iron',
       ),
-      step('Hang up the ironed clothes', 2, 3, 'Hang one shirt', 'Get one hanger'),
     ],
   },
   {
@@ -185,7 +189,7 @@ export const LAUNDRY: readonly LibraryTask[] = [
     alsoCalled: ['handwash clothes', 'wash bras', 'wash wool sweaters', 'wash jumpers'],
     steps: [
       step('Fill a basin with cool suds for delicates', 2, 1, 'Run the water', 'Clear the basin'),
-      step('Swish your delicates in soapy water', 3, 2, 'Swish one piece', 'Read one care label'),
+      step('Swish your delicates in soapy water', 3, 1, 'Swish one piece', 'Read one care label'),
       step(
         'Rinse the soap out of your delicates',
         3,
@@ -193,7 +197,13 @@ export const LAUNDRY: readonly LibraryTask[] = [
         'Rinse one piece',
         'Turn on the cold water',
       ),
-      step('Lay wet delicates flat on a towel', 2, 2, 'Lay out one piece', 'Spread out a towel'),
+      step(
+        'Press the rinsed delicates in a towel and lay flat to dry',
+        3,
+        1,
+        'Lay out one piece',
+        'Spread out a towel',
+      ),
     ],
   },
   {
@@ -206,13 +216,19 @@ export const LAUNDRY: readonly LibraryTask[] = [
     demands: ['standing', 'bending', 'lifting'],
     alsoCalled: ['wash the comforter', 'wash duvet', 'wash the quilt', 'wash throws'],
     steps: [
-      step('Read the care tag on a blanket or pillow', 1, 1, 'Find the tag', 'Choose one blanket'),
       step(
-        'Start a wash with one bulky piece of bedding',
+        'Gather the blankets and pillows that need a wash',
+        2,
+        3,
+        'Pick up one blanket',
+        'Choose one blanket',
+      ),
+      step(
+        'Start a wash with one bulky piece of bedding, as its tag says',
         3,
         3,
         'Carry one piece to the washer',
-        'Bundle up one blanket',
+        'Find the care tag',
       ),
       step(
         'Set washed bedding to dry as its tag says',
@@ -306,13 +322,13 @@ export const LAUNDRY: readonly LibraryTask[] = [
       step(
         'Wash the mats on a cool, gentle cycle',
         3,
-        3,
+        2,
         'Put one mat in the washer',
         'Read the label on one mat',
       ),
       step(
         'Hang the washed mats up to air dry',
-        2,
+        3,
         2,
         'Hang up one mat',
         'Choose a rail or a chair',
@@ -332,19 +348,25 @@ export const LAUNDRY: readonly LibraryTask[] = [
       step(
         'Turn out the pockets of one coat',
         1,
-        1,
+        2,
         'Empty one pocket',
         'Take the coat off its hook',
       ),
       step(
         'Wash one zipped-up coat the way its label says',
         4,
-        3,
+        2,
         'Read the care label',
         'Zip up the coat',
       ),
       step('Swish hats and scarves in cool, soapy water', 5, 2, 'Wash one hat', 'Fill a basin'),
-      step('Hang the wet coat on a wide hanger', 2, 2, 'Find a wide hanger', 'Choose an airy spot'),
+      step(
+        'Shape the washed coat on a wide hanger to dry',
+        4,
+        2,
+        'Find a wide hanger',
+        'Choose an airy spot',
+      ),
     ],
   },
 ]

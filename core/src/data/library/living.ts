@@ -225,8 +225,8 @@ export const LIVING: readonly LibraryTask[] = [
     steps: [
       step('Dust the mantel', 2, 3, 'Dust one end', 'Lift one ornament'),
       step(
-        'Scoop fully cold ash into a lidded metal bucket',
-        6,
+        'Take fully cold ash outside in a lidded metal bucket, far from anything that burns',
+        8,
         4,
         'Take one scoop of cold ash',
         'Find a metal bucket',
@@ -237,13 +237,6 @@ export const LIVING: readonly LibraryTask[] = [
         3,
         'Brush one cold corner',
         'Get the hand brush',
-      ),
-      step(
-        'Set the ash bucket outside, far from anything that burns',
-        2,
-        1,
-        'Pick a spot on bare ground',
-        'Put the lid on the bucket',
       ),
     ],
   },

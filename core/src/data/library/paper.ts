@@ -39,8 +39,8 @@ export const PAPER: readonly LibraryTask[] = [
       ),
       step(
         'Clip together the mail that needs a reply',
-        2,
-        2,
+        3,
+        1,
         'Set aside one letter',
         'Find a clip',
       ),
@@ -72,7 +72,7 @@ export const PAPER: readonly LibraryTask[] = [
         'Tuck in three receipts',
         'Flatten one receipt',
       ),
-      step('Put the unsorted papers in one tray', 1, 4, 'Put in one handful', 'Find a tray or box'),
+      step('Put the loose papers in one tray', 1, 4, 'Put in one handful', 'Find a tray or box'),
     ],
   },
   {
@@ -124,7 +124,7 @@ export const PAPER: readonly LibraryTask[] = [
       step(
         'Gather private papers you no longer need',
         2,
-        2,
+        3,
         'Gather three pages',
         'Check one page',
       ),
@@ -136,7 +136,7 @@ export const PAPER: readonly LibraryTask[] = [
         'Set a page by the shredder',
       ),
       step(
-        'Empty the unplugged shredder',
+        'Empty any shreds out of the unplugged shredder',
         2,
         2,
         'Open a bag for the shreds',

@@ -19,9 +19,15 @@ export const PLANTS: readonly LibraryTask[] = [
       'watering',
     ],
     steps: [
-      step('Feel the soil in each plant pot', 1, 1, 'Feel one pot', 'Look at one plant'),
+      step('Feel the soil in each plant pot', 1, 2, 'Feel one pot', 'Look at one plant'),
       step('Water the plants with dry soil', 4, 2, 'Water one plant', 'Fill a cup with water'),
-      step('Empty the full plant saucers', 2, 1, 'Empty one saucer', 'Check one saucer'),
+      step(
+        'Tip out any water standing in the plant saucers',
+        2,
+        1,
+        'Empty one saucer',
+        'Check one saucer',
+      ),
     ],
   },
   {
@@ -64,13 +70,12 @@ export const PLANTS: readonly LibraryTask[] = [
         'Put on gloves',
       ),
       step(
-        'Settle one plant into fresh soil',
-        6,
-        3,
+        'Settle one plant into fresh soil and water well',
+        7,
+        1,
         'Loosen the old pot',
         'Set the plant by the new pot',
       ),
-      step('Water the repotted plant', 1, 1, 'Pour in one cup', 'Fill a cup'),
     ],
   },
 ]

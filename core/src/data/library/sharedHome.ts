@@ -77,10 +77,10 @@ export const SHARED_HOME: readonly LibraryTask[] = [
         'Find a pen',
       ),
       step(
-        'Put your name by the chore you mind least',
+        'Claim the chore you mind least',
         1,
         1,
-        'Circle one chore',
+        'Name two chores you do not mind',
         'Think of one easy chore',
       ),
       step(

@@ -19,7 +19,13 @@ export const STORAGE: readonly LibraryTask[] = [
       'clean under the stairs',
     ],
     steps: [
-      step('Look through the top of one storage box', 2, 1, 'Lift the lid', 'Choose one box'),
+      step(
+        'Take one thing you no longer need out of a storage box',
+        2,
+        2,
+        'Lift the lid',
+        'Choose one box',
+      ),
       step(
         'Toss what is worn out in one storage box',
         5,
@@ -118,11 +124,11 @@ export const STORAGE: readonly LibraryTask[] = [
       step(
         'Bring down one light attic box with someone to help',
         6,
-        2,
+        1,
         'Ask someone for a hand',
         'Find a flashlight',
       ),
-      step('Sort one attic box on a solid floor', 12, 3, 'Sort five things', 'Open the box'),
+      step('Sort one attic box on a solid floor', 12, 1, 'Sort five things', 'Open the box'),
     ],
   },
   {
@@ -262,11 +268,11 @@ export const STORAGE: readonly LibraryTask[] = [
         'Unplug the lights',
       ),
       step(
-        'Carry one box of decorations to storage',
-        3,
+        'Box the sturdy decorations and carry the box to storage',
+        6,
         4,
-        'Slide the box to the door',
-        'Close the lid',
+        'Box three decorations',
+        'Find a box',
       ),
     ],
   },

@@ -22,15 +22,21 @@ export const TRASH: readonly LibraryTask[] = [
       'take down the trash',
     ],
     steps: [
-      step('Tie up the fullest trash bag', 1, 2, 'Gather the edges of the bag', 'Lift the lid'),
+      step('Drop any stray trash in the fullest can', 1, 4, 'Drop in one piece', 'Lift the lid'),
+      step(
+        'Tie up the fullest trash bag and put in a fresh one',
+        2,
+        4,
+        'Gather the edges of the bag',
+        'Get out one bag',
+      ),
       step(
         'Carry the full trash bag outside',
         3,
-        5,
+        4,
         'Carry the bag to the door',
         'Put on your shoes',
       ),
-      step('Put a fresh bag in the trash can', 1, 2, 'Shake a bag open', 'Get out one bag'),
     ],
   },
   {
@@ -75,21 +81,21 @@ export const TRASH: readonly LibraryTask[] = [
       'empty the recycling bin',
     ],
     steps: [
-      step('Gather the stray recycling', 2, 4, 'Gather three things', 'Pick up one can'),
       step(
-        'Pour the dregs out of bottles and cans',
+        'Gather the stray recycling, pouring out any dregs',
         2,
-        1,
-        'Empty one bottle',
-        'Set one bottle by the sink',
+        4,
+        'Gather three things',
+        'Pick up one can',
       ),
       step(
         'Carry the recycling outside',
         3,
-        5,
+        4,
         'Carry one load to the door',
         'Pick up the lightest load',
       ),
+      step('Wipe the spot where the recycling sits', 2, 1, 'Wipe one drip', 'Get a paper towel'),
     ],
   },
   {
@@ -117,7 +123,13 @@ export const TRASH: readonly LibraryTask[] = [
         'Carry the pail to the door',
         'Put the lid on the pail',
       ),
-      step('Rinse the compost pail', 2, 2, 'Fill the pail to soak', 'Set the pail by the sink'),
+      step(
+        'Wash out the emptied compost pail',
+        3,
+        2,
+        'Fill the pail to soak',
+        'Set the pail by the sink',
+      ),
     ],
   },
   {
@@ -138,11 +150,11 @@ export const TRASH: readonly LibraryTask[] = [
     ],
     steps: [
       step(
-        'Check which bin goes out this week',
+        'Set a phone reminder for trash pickup day',
         1,
         1,
         'Open the pickup calendar',
-        'Glance at the street',
+        'Pick up your phone',
       ),
       step(
         'Put waiting trash bags in the outdoor bin',
@@ -151,7 +163,13 @@ export const TRASH: readonly LibraryTask[] = [
         'Take out one bag',
         'Set one bag by the door',
       ),
-      step('Roll the full bins to the curb', 3, 3, 'Roll out one bin', 'Put on your shoes'),
+      step(
+        'Check which bin goes out this week and roll that one to the curb',
+        4,
+        3,
+        'Roll out one bin',
+        'Put on your shoes',
+      ),
     ],
   },
   {
@@ -167,10 +185,10 @@ export const TRASH: readonly LibraryTask[] = [
     steps: [
       step('Wipe the trash can lid', 1, 3, 'Wipe where you touch', 'Get a paper towel'),
       step(
-        'Scrub the empty trash can with dish soap',
+        'Lift out the bag and scrub the trash can with dish soap',
         5,
         2,
-        'Leave soapy water to soak',
+        'Lift out the bag',
         'Put on rubber gloves',
       ),
       step('Wipe the floor where the trash can sits', 2, 2, 'Wipe one drip', 'Slide the can aside'),
@@ -187,17 +205,17 @@ export const TRASH: readonly LibraryTask[] = [
     demands: ['bending', 'lifting'],
     alsoCalled: ['flatten cardboard', 'recycle boxes', 'delivery boxes', 'get rid of packaging'],
     steps: [
-      step('Bag the packing from empty boxes', 2, 3, 'Empty out one box', 'Look in one box'),
+      step('Bag the loose foam and bubble wrap', 2, 3, 'Empty out one box', 'Look in one box'),
       step(
         'Flatten the empty cardboard boxes',
-        5,
+        4,
         5,
         'Flatten one box',
         'Peel off one strip of tape',
       ),
       step(
         'Carry flat cardboard to the recycling',
-        3,
+        4,
         5,
         'Lean one piece by the door',
         'Pick up one piece',
@@ -224,11 +242,11 @@ export const TRASH: readonly LibraryTask[] = [
     ],
     steps: [
       step(
-        'Look up when the dump is open and what is accepted',
+        'Put the biggest light piece of junk by the door',
         2,
-        1,
-        'Look up the opening hours',
-        'Pick up your phone',
+        4,
+        'Slide one piece toward the door',
+        'Spot one piece of junk',
       ),
       step(
         'Gather the junk for the dump by the door',
@@ -238,11 +256,11 @@ export const TRASH: readonly LibraryTask[] = [
         'Choose the first thing to go',
       ),
       step(
-        'Load the car for the dump, with help for anything heavy',
+        'Load the car on a day the dump is open, with help for anything heavy',
         10,
-        5,
+        4,
         'Load one light thing',
-        'Open the trunk',
+        "Look up the dump's hours and rules",
       ),
       step('Drop off one load at the dump', 15, 3, 'Put the address in your map', 'Find your keys'),
     ],
