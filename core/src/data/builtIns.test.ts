@@ -1,7 +1,9 @@
 import { describe, expect, it } from 'vitest'
+import { Person } from '../../../test/core/person'
 import { RECORD_SCHEMAS } from '../domain/records'
-import { stepDraft, stepText } from '../domain/values'
+import { DEMANDS, PANIC_MINUTES, stepDraft, stepText } from '../domain/values'
 import { findHazard } from '../logic/hazards'
+import { panicList } from '../logic/panic'
 import { fitPanic, totalMinutes } from '../logic/sizing'
 import { findUnkindWording } from '../logic/tone'
 import { FIRST_TASKS } from './firstTasks'
@@ -42,6 +44,14 @@ describe('built-in steps', () => {
   it('include enough quick wins to fill the longest panic timer', () => {
     expect(totalMinutes(QUICK_WINS)).toBeGreaterThan(80)
     expect(totalMinutes(fitPanic(QUICK_WINS, 60))).toBe(60)
+  })
+
+  it.each(DEMANDS)('fill every panic timer for someone who avoids %s', (demand) => {
+    const { home, today } = new Person()
+    const filled = PANIC_MINUTES.map((minutes) =>
+      totalMinutes(panicList(home, { today, minutes, avoid: [demand] })),
+    )
+    expect(filled).toEqual(PANIC_MINUTES)
   })
 
   it('include the rescue list in its order', () => {

@@ -1,4 +1,7 @@
-/** The steps that show the most when guests are coming. Together they fill the longest timer. */
+/**
+ * The steps that show the most when guests are coming. With the micro-tasks they fill the longest
+ * timer, whichever one demand the user avoids.
+ */
 import type { BuiltIn } from '../domain/library'
 
 export const QUICK_WINS: readonly BuiltIn[] = [
@@ -201,5 +204,93 @@ export const QUICK_WINS: readonly BuiltIn[] = [
     visualImpact: 3,
     demands: ['standing'],
     smaller: ['Dust one small surface', 'Find a dry cloth'],
+  },
+  {
+    id: 'quick-seated-fold',
+    text: 'Sit down and fold the clean laundry that is lying out',
+    minutes: 8,
+    visualImpact: 4,
+    demands: [],
+    smaller: ['Fold three things on your lap', 'Put one clean thing on your lap'],
+  },
+  {
+    id: 'quick-seated-gadgets',
+    text: 'Put the remotes and gadgets near your seat in one box',
+    minutes: 3,
+    visualImpact: 3,
+    demands: [],
+    smaller: ['Put two gadgets side by side', 'Pick up one remote or gadget'],
+  },
+  {
+    id: 'quick-seated-tabletop',
+    text: 'Sit at the table and wipe off the crumbs and rings',
+    minutes: 3,
+    visualImpact: 3,
+    demands: ['wetHands'],
+    smaller: ['Wipe the patch in front of you', 'Set a cloth on the table'],
+  },
+  {
+    id: 'quick-seated-nightstand',
+    text: 'Sit on the bed and tuck the bedside clutter into a drawer or bag',
+    minutes: 3,
+    visualImpact: 3,
+    demands: [],
+    smaller: ['Tuck away three bedside things', 'Pick up one bedside thing'],
+  },
+  {
+    id: 'quick-seated-junk-mail',
+    text: 'Sit down with the mail and bag the flyers and empty envelopes',
+    minutes: 4,
+    visualImpact: 3,
+    demands: [],
+    smaller: ['Bag three flyers', 'Pick up one flyer'],
+  },
+  {
+    id: 'quick-seated-sofa',
+    text: 'Sit on the sofa and brush the crumbs and lint into a bag',
+    minutes: 4,
+    visualImpact: 3,
+    demands: [],
+    smaller: ['Brush off the seat next to you', 'Pick off one bit of lint'],
+  },
+  {
+    id: 'quick-seated-side-table',
+    text: 'Clear the small table next to your seat',
+    minutes: 4,
+    visualImpact: 3,
+    demands: [],
+    smaller: ['Move three things into a box or bag', 'Pick up the nearest thing'],
+  },
+  {
+    id: 'quick-seated-shelf',
+    text: 'Sit by one shelf that guests will see and line things up',
+    minutes: 5,
+    visualImpact: 3,
+    demands: [],
+    smaller: ['Line up three things on the shelf', 'Stand one thing upright'],
+  },
+  {
+    id: 'quick-seated-desk',
+    text: 'Sit at the desk or counter and put loose things in a drawer',
+    minutes: 5,
+    visualImpact: 3,
+    demands: [],
+    smaller: ['Put three things in the drawer', 'Open the nearest drawer'],
+  },
+  {
+    id: 'quick-seated-cabinets',
+    text: 'Sit by the kitchen cabinets and wipe the marks you can reach',
+    minutes: 5,
+    visualImpact: 3,
+    demands: ['wetHands'],
+    smaller: ['Wipe one cabinet door', 'Wipe one cabinet handle'],
+  },
+  {
+    id: 'quick-seated-pile',
+    text: 'Sit by the biggest pile and pack what you can reach into a bag',
+    minutes: 6,
+    visualImpact: 3,
+    demands: [],
+    smaller: ['Pack three things from the top of the pile', 'Open a bag on your lap'],
   },
 ]
