@@ -47,7 +47,8 @@ export function CardList({ parts }: { parts: ListPart[][] }): ReactElement {
     <FlatList
       data={parts.flat()}
       renderItem={renderPart}
-      windowSize={5}
+      initialNumToRender={7}
+      windowSize={3}
       contentContainerStyle={LIST_PADDING}
     />
   )

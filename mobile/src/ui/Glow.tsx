@@ -1,12 +1,13 @@
 /** A moment of warm light on Done. It also takes the second half of a double tap. */
-import { useEffect, useState, type ReactElement } from 'react'
-import { Animated, Platform, StyleSheet } from 'react-native'
+import type { ReactElement } from 'react'
+import { StyleSheet } from 'react-native'
 import { useTheme } from 'react-native-paper'
+import Animated from 'react-native-reanimated'
 import { create } from 'zustand'
 import { DOUBLE_TAP_MS } from './TapShield'
 import { usePalette } from './theme'
 
-const GLOW_MS = 250
+const FADE = { animationName: { from: { opacity: 0.2 } }, animationDuration: 250 }
 
 const useGlowing = create(() => false)
 
@@ -23,18 +24,14 @@ export function Glow(): ReactElement | null {
 }
 
 function FadingLight(): ReactElement {
-  const { scale } = useTheme().animation
-  const [opacity] = useState(() => new Animated.Value(0.2 * scale))
-  useEffect(() => {
-    Animated.timing(opacity, {
-      toValue: 0,
-      duration: GLOW_MS,
-      useNativeDriver: Platform.OS !== 'web',
-    }).start()
-  }, [opacity])
+  const moves = useTheme().animation.scale > 0
   return (
     <Animated.View
-      style={[StyleSheet.absoluteFill, { opacity, backgroundColor: usePalette().sun }]}
+      style={[
+        StyleSheet.absoluteFill,
+        { opacity: 0, backgroundColor: usePalette().sun },
+        moves && FADE,
+      ]}
     />
   )
 }

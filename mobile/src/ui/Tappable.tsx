@@ -1,7 +1,8 @@
-/** The base of everything that can be pressed: a ripple, a thumb-sized target and a role. */
+/** The base of everything that can be pressed: feedback, a thumb-sized target and a role. */
 import type { ReactElement, ReactNode } from 'react'
 import {
   Platform,
+  Pressable,
   StyleSheet,
   type AccessibilityProps,
   type GestureResponderEvent,
@@ -43,18 +44,23 @@ export function Tappable({
   style,
   ...rest
 }: Props): ReactElement {
+  const look = [styles.target, disabled && !saysWhy && styles.faded, style]
+  const target = {
+    ...rest,
+    role,
+    disabled,
+    onPress(event?: GestureResponderEvent): void {
+      if (!repeats) shieldSpot(event?.nativeEvent)
+      onPress()
+    },
+  }
+  if (Platform.OS !== 'web') return <TouchableRipple {...target} borderless style={look} />
+  // In a browser Paper's ripple nearly doubles the work of a tap, so there a press only dims.
   return (
-    <TouchableRipple
-      {...rest}
-      {...(Platform.OS === 'web' && role !== 'button' && !disabled && spaceBar(onPress))}
-      borderless
-      role={role}
-      disabled={disabled}
-      onPress={(event?: GestureResponderEvent) => {
-        if (!repeats) shieldSpot(event?.nativeEvent)
-        onPress()
-      }}
-      style={[styles.target, disabled && !saysWhy && styles.disabled, style]}
+    <Pressable
+      {...target}
+      {...(role !== 'button' && !disabled && spaceBar(onPress))}
+      style={({ pressed }) => [look, pressed && styles.faded]}
     />
   )
 }
@@ -66,5 +72,5 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     justifyContent: 'center',
   },
-  disabled: { opacity: 0.55 },
+  faded: { opacity: 0.55 },
 })
