@@ -8,6 +8,10 @@ import { chosenStack, TEST_OFFSET } from './dev/scripts/lib/stack'
 const stack = chosenStack(TEST_OFFSET)
 Object.assign(process.env, emulatorClientEnv(stack))
 
+// Tests run in a zone where it is about noon, so that none meets midnight by chance.
+const hoursWest = new Date().getUTCHours() - 12
+process.env.TZ = `Etc/GMT${hoursWest < 0 ? '' : '+'}${hoursWest}`
+
 export default defineConfig({
   testDir: 'test/e2e',
   testMatch: '*.spec.ts',
@@ -22,6 +26,7 @@ export default defineConfig({
     baseURL: appAddress(THIS_COMPUTER, stack.ports.app),
     viewport: PHONE_VIEWPORT,
     locale: 'en-US',
+    timezoneId: process.env.TZ,
     launchOptions: chromiumLaunchOptions(),
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',

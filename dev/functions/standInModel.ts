@@ -27,7 +27,11 @@ const panicFacts = z.object({ avoid: z.array(z.enum(DEMANDS)), rooms: z.array(z.
 const planFacts = panicFacts.extend({
   openSteps: z.array(stepDraft.extend({ number: z.number() })),
 })
-const breakdownFacts = z.object({ task: z.string(), alreadyDone: z.array(z.string()) })
+const breakdownFacts = z.object({
+  task: z.string(),
+  room: z.string(),
+  alreadyDone: z.array(z.string()),
+})
 
 function allowed<T extends { demands: readonly Demand[] }>(
   items: readonly T[],
@@ -56,10 +60,8 @@ function stepsAt(spot: string): StepDraft[] {
 
 const ANSWERS: Record<JobName, (question: Question) => unknown> = {
   aiBreakdown({ facts }) {
-    const { task, alreadyDone } = breakdownFacts.parse(facts)
-    const left = suggestSteps(task).filter((step) => !alreadyDone.includes(step.text))
-    const closing = { text: 'Put away the things that you used', minutes: 2, visualImpact: 2 }
-    return { steps: left.length > 0 ? left : [closing] }
+    const { task, room, alreadyDone } = breakdownFacts.parse(facts)
+    return { steps: suggestSteps(task, { done: alreadyDone, room: guessRoomKind(room) }) }
   },
 
   aiPlan({ facts }) {

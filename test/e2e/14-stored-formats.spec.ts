@@ -2,6 +2,8 @@
 import stored from '../formats/signed-in-app-1.json'
 import { expect, test } from './support/test'
 
+test.use({ timezoneId: 'UTC' })
+
 test('format 1 opens with its account, run, passes, premium, reminder and unsynced tick', async ({
   phone,
   page,

@@ -1,7 +1,7 @@
 import fc from 'fast-check'
 import { describe, expect, it } from 'vitest'
 import { LIBRARY } from '../data/library'
-import { stepDraft } from '../domain/values'
+import { ROOM_KINDS, stepDraft } from '../domain/values'
 import { suggestSteps } from './breakdown'
 
 fc.configureGlobal({ seed: 1 })
@@ -44,9 +44,19 @@ describe('suggestSteps', () => {
     },
   )
 
+  it('reads a title by its room, and keeps a clear match in any room', () => {
+    const inRoom = (title, room) => suggestSteps(title, { room }).map(({ text }) => text)
+    expect(inRoom('Clear the sink', 'bathroom').join()).toMatch(/toothpaste/)
+    expect(inRoom('Clear the sink', 'kitchen').join()).not.toMatch(/toothpaste|bathroom/)
+    for (const { title, steps } of LIBRARY) {
+      for (const room of ROOM_KINDS)
+        expect(inRoom(title, room), `${title}, ${room}`).toEqual(steps.map(({ text }) => text))
+    }
+  })
+
   it('moves on to generic steps once those of the match are done', () => {
     const done = textsFor('Do the dishes')
-    const next = suggestSteps('Do the dishes', done).map(({ text }) => text)
+    const next = suggestSteps('Do the dishes', { done }).map(({ text }) => text)
     expect(next.length).toBeGreaterThanOrEqual(3)
     expect(next.filter((text) => done.includes(text))).toEqual([])
   })

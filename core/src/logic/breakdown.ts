@@ -2,7 +2,7 @@
 import { stemmer } from 'stemmer'
 import { GENERAL_STEPS, STEPS_BY_VERB } from '../data/genericSteps'
 import { FILLERS } from '../data/vocabulary/grammar'
-import type { StepDraft } from '../domain/values'
+import type { RoomKind, StepDraft } from '../domain/values'
 import { splitWords } from './lexicon'
 import { isAboutElsewhere, taskMeantBy } from './search'
 import { draftOf } from './steps'
@@ -24,8 +24,11 @@ function stepsForVerb(title: string): readonly StepDraft[] | undefined {
 }
 
 /** It leaves out what is `done`, and always has something to offer. */
-export function suggestSteps(title: string, done: readonly string[] = []): StepDraft[] {
-  const steps = [taskMeantBy(title)?.steps, stepsForVerb(title), GENERAL_STEPS]
+export function suggestSteps(
+  title: string,
+  { done = [], room }: { done?: readonly string[]; room?: RoomKind } = {},
+): StepDraft[] {
+  const steps = [taskMeantBy(title, room)?.steps, stepsForVerb(title), GENERAL_STEPS]
     .map((list = []) => list.filter(({ text }) => !done.includes(text)))
     .find((list) => list.length > 0)
   return (steps ?? GENERAL_STEPS).map(draftOf)

@@ -1,6 +1,8 @@
 /** Finds library tasks for a title as someone would type it, and none for what is no chore. */
 import { LIBRARY } from '../data/library'
 import type { LibraryTask } from '../domain/library'
+import { foldText } from '../domain/text'
+import type { RoomKind } from '../domain/values'
 import { Catalog } from './catalog'
 import { splitWords } from './lexicon'
 import type { Match } from './matching'
@@ -56,9 +58,16 @@ export function searchLibrary(text: string): LibraryTask[] {
 }
 
 /** The task that a finished title means, when the match is good enough to use unasked. */
-export function taskMeantBy(title: string): LibraryTask | undefined {
-  const [best] = rank(title, true)
-  return best && best.coverage >= GOOD_COVERAGE ? best.phrase.task : undefined
+export function taskMeantBy(title: string, room?: RoomKind): LibraryTask | undefined {
+  const ranked = rank(title, true)
+  const [best] = ranked
+  if (!best || best.coverage < GOOD_COVERAGE) return undefined
+  if (foldText(best.phrase.task.title) === foldText(title)) return best.phrase.task
+  // "Clean the sink" means one thing in a kitchen, and another in a bathroom.
+  const asGood = ranked
+    .filter(({ coverage }) => coverage >= best.coverage)
+    .map(({ phrase }) => phrase.task)
+  return asGood.find(({ rooms }) => room && rooms.includes(room)) ?? best.phrase.task
 }
 
 /** Whether a title names something that is known to be no housework, such as an inbox. */

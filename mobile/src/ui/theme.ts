@@ -27,6 +27,10 @@ export function useTextWidth(points: number): number {
   return Platform.OS === 'web' ? textSize(points) : points * fontScale
 }
 
+export function useIsShortScreen(): boolean {
+  return useWindowDimensions().height < 740
+}
+
 /** Written out whole: importing one of Paper's own themes bundles all of its components. */
 export function paperTheme(dark: boolean, stillMotion: boolean): MD3Theme {
   const [colors, inverse] = dark ? [DARK, LIGHT] : [LIGHT, DARK]

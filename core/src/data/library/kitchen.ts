@@ -20,10 +20,10 @@ export const KITCHEN: readonly LibraryTask[] = [
       'clean up the dishes',
     ],
     steps: [
-      step('Carry the mugs to the sink', 2, 3, 'Carry two mugs over', 'Pick up one mug'),
-      step('Scrape the plates into the trash', 2, 3, 'Scrape one plate', 'Pick up one plate'),
+      step('Carry the mugs to the sink', 2, 5, 'Carry two mugs over', 'Pick up one mug'),
+      step('Scrape the plates into the trash', 2, 4, 'Scrape one plate', 'Pick up one plate'),
       step('Wash the cups and glasses', 4, 4, 'Wash one mug', 'Put one mug by the sink'),
-      step('Wash the plates and bowls', 5, 5, 'Wash one plate', 'Put soap on the sponge'),
+      step('Wash the plates and bowls', 5, 4, 'Wash one plate', 'Put soap on the sponge'),
       step('Wash the forks and spoons', 3, 2, 'Wash three forks', 'Rinse one spoon'),
     ],
   },

@@ -14,6 +14,7 @@ import { Button } from '../../ui/Button'
 import { CoffeeIcon, PauseIcon, PlayIcon, PlusIcon } from '../../ui/icons'
 import { Column, Row } from '../../ui/Layout'
 import { Notice } from '../../ui/Notice'
+import { useIsShortScreen } from '../../ui/theme'
 import { Words } from '../../ui/Words'
 import { TimerRing } from './TimerRing'
 import type { RunControl } from './useRun'
@@ -27,6 +28,8 @@ export function RunTimer({ control, size }: Props): ReactElement | null {
   const { run, finished, moveTimer } = control
   const { voice, obstacle, smallDigits } = usePreferences()
   const breakIsDue = useClock((now) => isBreakDue(run, now))
+  // On a short screen the ring gives way, so that Done stays in view.
+  const fit = useIsShortScreen() ? 0.65 : 1
   const { timer } = run
   if (!timer) return null
   const paused = timer.endsAt === undefined
@@ -36,7 +39,7 @@ export function RunTimer({ control, size }: Props): ReactElement | null {
 
   return (
     <Column>
-      <TimerRing timer={timer} size={size} smallDigits={smallDigits} />
+      <TimerRing timer={timer} size={size * fit} smallDigits={smallDigits} />
       {timer.started && (
         <>
           <Row centered wrap>

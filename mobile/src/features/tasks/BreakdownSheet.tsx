@@ -34,17 +34,20 @@ export function BreakdownSheet({ task, onClose }: Props): ReactElement {
   const [drafts, setDrafts] = useState<Draft[]>()
   const [fellBack, setFellBack] = useState(false)
   const [edited, setEdited] = useState(false)
+  const room = home.get('room', task.roomId)
   const progress = progressOf(home, task, today)
   const doneSteps = progress.steps
     .filter((step) => !progress.openSteps.includes(step))
     .map(({ text }) => text)
 
-  function show(steps: readonly StepDraft[] = suggestSteps(task.title, doneSteps)): void {
+  function show(
+    steps: readonly StepDraft[] = suggestSteps(task.title, { done: doneSteps, room: room?.kind }),
+  ): void {
     setDrafts(steps.map((step, key) => ({ ...step, key })))
   }
 
   const ask = useEffectEvent(() => {
-    const roomName = home.get('room', task.roomId)?.name ?? 'Home'
+    const roomName = room?.name ?? 'Home'
     helper.ask(
       { title: task.title, roomName, energy, doneSteps: doneSteps.slice(-SHORTLIST_LIMIT) },
       (answer) => {

@@ -7,6 +7,7 @@ import { Band, SettingsButton } from '../../ui/Headers'
 import { HeartIcon } from '../../ui/icons'
 import { Notice } from '../../ui/Notice'
 import { Screen } from '../../ui/Screen'
+import { useIsShortScreen } from '../../ui/theme'
 import { AccountAlert } from '../account/AccountAlert'
 import { FirstRoomCard } from '../rooms/FirstRoomCard'
 import { FirstTaskCard } from './FirstTaskCard'
@@ -32,7 +33,7 @@ export function TodayScreen(): ReactElement {
 
   return (
     <Screen
-      snackLift={SHORTCUTS_HEIGHT}
+      snackLift={useIsShortScreen() ? 0 : SHORTCUTS_HEIGHT}
       header={
         <Band
           title={returning ? 'Good to see you' : greeting}
