@@ -2,7 +2,7 @@
 import { registerRootComponent } from 'expo'
 import { deviceCamera } from './src/adapters/camera'
 import { createApp } from './src/app/createApp'
-import { createUnconfiguredApp } from './src/app/Interruptions'
+import { createUnconfiguredApp } from './src/app/NoHomeScreens'
 
 // Expo fills in only the variables that are spelled out.
 const settings = {

@@ -136,3 +136,18 @@ test('a double tap sets one task aside, and unticks one step', async ({ phone, p
   await phone.step('Gather the socks').dblclick()
   await expect(page.getByRole('checkbox')).toHaveText([/Hang the coats/])
 })
+
+test('dishes finished at 23:52 stay off the card until morning', async ({
+  phone,
+  page,
+  arrive,
+}) => {
+  await phone.setClock('2026-09-14T23:52:00')
+  await arrive()
+  await phone.taps('Kitchen', 'Do the dishes', 'Done', 'Done', 'Done', 'Done', 'Done')
+  await phone.setClock('2026-09-15T00:01:00')
+  await page.reload()
+  await phone.sees('Nothing more for now')
+  await phone.setClock('2026-09-15T07:00:00')
+  await expect(phone.offered).toHaveText('Carry the mugs to the sink')
+})

@@ -4,7 +4,7 @@ import { allOpenSteps } from './offers'
 import { removeSteps, removeTask } from './removal'
 import { SOMETHING_ELSE } from './runs'
 import { editStep } from './steps'
-import { isReturning, passKey, stillOpen, tasksInTodayOrder } from './today'
+import { finishedTonight, isReturning, passKey, stillOpen, tasksInTodayOrder } from './today'
 
 function furnished() {
   const me = new Person()
@@ -156,5 +156,19 @@ describe('coming back after a time away', () => {
     me.tick('Dishes 1')
     me.waitDays(-1)
     expect(greeted(me, undefined)).toBe(false)
+  })
+})
+
+describe('a daily task finished just before midnight', () => {
+  it('waits for morning, while one left half done does not', () => {
+    const me = new Person('2026-09-14T23:50')
+    const dishes = me.addTask('Dishes', [2], { repeatDays: 1 })
+    me.addTask('Counter', [1, 3], { repeatDays: 1 })
+    me.finish(dishes)
+    me.tick('Counter 1')
+    const waitingAt = (time) =>
+      finishedTonight(me.home, '2026-09-15', Date.parse(`2026-09-15T${time}`))
+    expect(waitingAt('00:01')).toEqual([dishes.id])
+    expect(waitingAt('06:00')).toEqual([])
   })
 })

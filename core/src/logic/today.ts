@@ -11,6 +11,7 @@ import { byQuickest } from './quickSteps'
 import { firstRanked } from './ranking'
 
 const AWAY_DAYS = 7
+const NIGHT_MS = 6 * 3_600_000
 
 export interface TodayContext {
   today: Day
@@ -90,4 +91,13 @@ export function isReturning(home: Home, today: Day, previousVisit: Day | undefin
     .all('room')
     .reduce((first, room) => Math.min(first, room.createdAt), Infinity)
   return firstMade < Infinity && daysBetween(dayOf(firstMade), today) >= AWAY_DAYS
+}
+
+/** Tasks that came back at midnight, only hours after being finished. Today leaves them for morning. */
+export function finishedTonight(home: Home, today: Day, now: number): string[] {
+  return doneOn(home, shiftDay(today, -1))
+    .filter(({ at }) => now - at < NIGHT_MS)
+    .flatMap(({ stepId }) => findProgress(home, home.get('step', stepId)?.taskId, today) ?? [])
+    .filter(({ steps, round }) => steps.every((step) => step.round < round))
+    .map(({ task }) => task.id)
 }

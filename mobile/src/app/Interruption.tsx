@@ -4,11 +4,9 @@ import type { ReactElement } from 'react'
 import { ScrollView, StyleSheet } from 'react-native'
 import { SafeAreaView } from 'react-native-safe-area-context'
 import { Button } from '../ui/Button'
-import { Mark } from '../ui/Mark'
-import { Column } from '../ui/Layout'
+import { Hero } from '../ui/Hero'
 import { PhoneColumn } from '../ui/PhoneColumn'
 import { space } from '../ui/theme'
-import { Words } from '../ui/Words'
 
 interface Props {
   title: string
@@ -22,15 +20,7 @@ export function Interruption({ title, text, restart }: Props): ReactElement {
     <PhoneColumn>
       <SafeAreaView role="main" style={styles.fill}>
         <ScrollView contentContainerStyle={styles.body}>
-          <Column centered>
-            <Mark />
-            <Words as="title" role="heading" aria-level={1} centered>
-              {title}
-            </Words>
-            <Words tone="quiet" centered>
-              {text}
-            </Words>
-          </Column>
+          <Hero level={1} title={title} text={text} />
           {restart ? <Button label={restart} onPress={() => void reloadAppAsync()} /> : null}
         </ScrollView>
       </SafeAreaView>

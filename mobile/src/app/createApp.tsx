@@ -11,7 +11,7 @@ import { createAccountStore } from '../store/accountStore'
 import { createNudger } from '../store/nudger'
 import type { AppServices } from '../store/services'
 import { Frame } from './Frame'
-import { OtherTab, Unreadable } from './Interruptions'
+import { OtherTab, Unreadable } from './NoHomeScreens'
 import { OpenApp } from './OpenApp'
 
 interface Services {

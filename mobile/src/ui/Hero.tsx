@@ -6,11 +6,18 @@ import { Mark } from './Mark'
 import { space } from './theme'
 import { Words } from './Words'
 
-export function Hero({ title, text }: { title: string; text: string }): ReactElement {
+interface Props {
+  title: string
+  text: string
+  /** 1 on a screen without a header. */
+  level?: 1 | 2
+}
+
+export function Hero({ title, text, level = 2 }: Props): ReactElement {
   return (
     <Column gap="s" centered style={styles.hero}>
       <Mark />
-      <Words as="title" role="heading" aria-level={2} centered>
+      <Words as="title" role="heading" aria-level={level} centered>
         {title}
       </Words>
       <Words tone="quiet" centered>

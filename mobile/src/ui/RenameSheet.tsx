@@ -1,7 +1,7 @@
 /** A sheet that changes one name. */
 import type { ReactElement } from 'react'
 import { Button } from './Button'
-import { Field } from './Field'
+import { TextField } from './TextField'
 import { Sheet } from './Sheet'
 import { useTypedText } from './useTypedText'
 
@@ -23,7 +23,7 @@ export function RenameSheet({ title, label, name, limit, onSave, onClose }: Prop
     })
   return (
     <Sheet title={title} unsaved={typed.changed} onClose={onClose}>
-      <Field {...typed.field} label={label} enterKeyHint="done" onSubmitEditing={save} />
+      <TextField {...typed.field} label={label} enterKeyHint="done" onSubmitEditing={save} />
       <Button label="Save" onPress={save} />
     </Sheet>
   )

@@ -14,7 +14,7 @@ import {
 import { Keyboard, Platform, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { ConfirmDialog } from './ConfirmDialog'
-import { InputContext } from './Field'
+import { InputContext } from './TextField'
 import { IconButton } from './IconButton'
 import { XIcon } from './icons'
 import { Row } from './Layout'

@@ -3,7 +3,7 @@ import { checkText } from '@sunpatch/core'
 import { useState } from 'react'
 
 export interface TypedText {
-  /** Spread these on a `Field`. It holds its own text: a value sent through a portal drops letters. */
+  /** Spread these on a `TextField`. It holds its own text: a value sent through a portal drops letters. */
   field: { defaultValue: string; problem?: string; onChangeText(text: string): void }
   text: string
   changed: boolean

@@ -38,13 +38,15 @@ function dayFormat(options: Intl.DateTimeFormatOptions): (date: Day) => string {
     )
 }
 
-export const shortDate = dayFormat({ month: 'short', day: 'numeric' })
+export const monthAndDay = dayFormat({ month: 'short', day: 'numeric' })
 export const dateWithYear = dayFormat({ month: 'short', day: 'numeric', year: 'numeric' })
 export const longDate = dayFormat({ weekday: 'long', month: 'long', day: 'numeric' })
 
 /** "today", "tomorrow", "yesterday" or "on Jan 4" */
 export function relativeDay(date: Day, today: Day): string {
-  return ['yesterday', 'today', 'tomorrow'][daysBetween(today, date) + 1] ?? `on ${shortDate(date)}`
+  return (
+    ['yesterday', 'today', 'tomorrow'][daysBetween(today, date) + 1] ?? `on ${monthAndDay(date)}`
+  )
 }
 
 /** "18:00" as "6:00 PM" */

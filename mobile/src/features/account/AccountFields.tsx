@@ -1,16 +1,16 @@
 /** Email and password fields that password managers recognize. */
 import { useState, type ComponentProps, type ReactElement } from 'react'
-import { Field } from '../../ui/Field'
+import { TextField } from '../../ui/TextField'
 import { IconButton } from '../../ui/IconButton'
 import { EyeIcon, EyeOffIcon } from '../../ui/icons'
 
-type Props = Omit<ComponentProps<typeof Field>, 'label'>
+type Props = Omit<ComponentProps<typeof TextField>, 'label'>
 
 const AS_TYPED = { autoCapitalize: 'none', autoCorrect: false, spellCheck: false } as const
 
 export function EmailField(field: Props): ReactElement {
   return (
-    <Field
+    <TextField
       {...field}
       {...AS_TYPED}
       label="Email"
@@ -24,7 +24,7 @@ export function EmailField(field: Props): ReactElement {
 export function PasswordField({ isNew, ...field }: Props & { isNew?: boolean }): ReactElement {
   const [shown, setShown] = useState(false)
   return (
-    <Field
+    <TextField
       {...field}
       {...AS_TYPED}
       label="Password"

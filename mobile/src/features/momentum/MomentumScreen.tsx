@@ -14,7 +14,7 @@ import { useGo } from '../../ui/routes'
 import { Screen } from '../../ui/Screen'
 import { showSnack } from '../../ui/Snack'
 import { space } from '../../ui/theme'
-import { counted, dateWithYear, shortDate, whereAndHowLong } from '../../ui/wording'
+import { counted, dateWithYear, monthAndDay, whereAndHowLong } from '../../ui/wording'
 import { Words } from '../../ui/Words'
 import { usePremiumAction } from '../premium/usePremiumAction'
 import { WeekHearts } from './WeekHearts'
@@ -102,7 +102,7 @@ function PastWeek({ week, today }: { week: Week; today: Day }): ReactElement {
   return (
     <Column gap="s" style={styles.pastWeek}>
       <Words as="strongNote" style={styles.weekName}>
-        Week of {(thisYear ? shortDate : dateWithYear)(week.monday)}
+        Week of {(thisYear ? monthAndDay : dateWithYear)(week.monday)}
       </Words>
       <WeekHearts week={week} />
     </Column>

@@ -5,7 +5,7 @@ import { View } from 'react-native'
 import { Card } from '../../ui/Card'
 import { Column, Row } from '../../ui/Layout'
 import { paletteStyles, space } from '../../ui/theme'
-import { counted, shortDate } from '../../ui/wording'
+import { counted, monthAndDay } from '../../ui/wording'
 import { Words } from '../../ui/Words'
 
 const WEEKS = 6
@@ -26,7 +26,7 @@ export function WeeksChart({ home, today }: { home: Home; today: Day }): ReactEl
             key={monday}
             accessible
             role="img"
-            aria-label={`Week of ${shortDate(monday)}: ${counted(hearts, 'day')}`}
+            aria-label={`Week of ${monthAndDay(monday)}: ${counted(hearts, 'day')}`}
             gap="xs"
             fill
           >
@@ -41,7 +41,7 @@ export function WeeksChart({ home, today }: { home: Home; today: Day }): ReactEl
               />
             </View>
             <Words as="small" tone="quiet" centered limited>
-              {shortDate(monday)}
+              {monthAndDay(monday)}
             </Words>
           </Column>
         ))}

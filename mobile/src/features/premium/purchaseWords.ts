@@ -1,12 +1,12 @@
 /** What the app says about prices, and about how a purchase or a restore went. */
 import type { Product, ProductId } from '@sunpatch/core'
 
-export type PurchaseOutcome = 'premium' | 'nothing' | 'ended' | 'unverified' | 'otherAccount'
+export type StoreVerdict = 'premium' | 'nothing' | 'ended' | 'unverified' | 'otherAccount'
 
 export const PLAN_NAMES: Record<ProductId, string> = { monthly: 'Monthly', annual: 'Annual' }
 const PERIODS: Record<ProductId, string> = { monthly: 'month', annual: 'year' }
 
-export const OUTCOME_WORDS: Record<PurchaseOutcome, string> = {
+export const OUTCOME_WORDS: Record<StoreVerdict, string> = {
   premium: 'Premium is on.',
   nothing: 'The store has no earlier purchase to restore.',
   ended: 'That subscription has ended. You can start a new one any time.',

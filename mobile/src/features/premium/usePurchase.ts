@@ -4,12 +4,12 @@ import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/r
 import { useActions } from '../../store/homeStore'
 import { useServices } from '../../store/services'
 import { showFollowingSnack, showSnack } from '../../ui/Snack'
-import { OUTCOME_WORDS, STORE_UNREACHABLE, type PurchaseOutcome } from './purchaseWords'
+import { OUTCOME_WORDS, STORE_UNREACHABLE, type StoreVerdict } from './purchaseWords'
 import { ENTITLEMENT_QUERY } from './useEntitlementCheck'
 
 type AskStore = (billing: Billing) => Promise<Purchase | null>
 
-export function usePurchase(): UseMutationResult<PurchaseOutcome, Error, AskStore> {
+export function usePurchase(): UseMutationResult<StoreVerdict, Error, AskStore> {
   const { account, call, billing } = useServices()
   const { setEntitlement } = useActions()
   const queries = useQueryClient()

@@ -3,7 +3,7 @@ import { TEXT_LIMITS, type Room } from '@sunpatch/core'
 import type { ReactElement, ReactNode } from 'react'
 import { useActions } from '../../store/homeStore'
 import { Button } from '../../ui/Button'
-import { Field } from '../../ui/Field'
+import { TextField } from '../../ui/TextField'
 import { Sheet } from '../../ui/Sheet'
 import { useTypedText } from '../../ui/useTypedText'
 import { RoomIdeas } from './RoomIdeas'
@@ -35,7 +35,7 @@ export function AddRoomSheet({
     <Sheet title={title} unsaved={name.changed} onClose={onClose}>
       {children}
       <RoomIdeas label="Tap to add" onAdded={finish} />
-      <Field
+      <TextField
         {...name.field}
         label="Room name"
         placeholder="Or name your own"

@@ -9,7 +9,7 @@ import {
 import { useEffect, type ReactElement } from 'react'
 import { useActions } from '../../store/homeStore'
 import { Button } from '../../ui/Button'
-import { Field } from '../../ui/Field'
+import { TextField } from '../../ui/TextField'
 import { Sheet, SLIDE_MS } from '../../ui/Sheet'
 import { useTypedText } from '../../ui/useTypedText'
 import { LibraryMatches } from './LibraryMatches'
@@ -39,7 +39,7 @@ export function AddTaskSheet({ room, onClose }: Props): ReactElement {
   return (
     <Sheet tall title="Add a task" unsaved={title.changed} onClose={onClose}>
       {!title.changed && <TaskIdeas room={room} label="Tap to add" onAdded={onClose} />}
-      <Field
+      <TextField
         {...title.field}
         label="Task name"
         placeholder="Or type it as you would say it"

@@ -1,7 +1,7 @@
 /** One suggested step that is not saved yet. */
 import type { StepDraft } from '@sunpatch/core'
 import { useState, type ReactElement } from 'react'
-import { Field } from '../../ui/Field'
+import { TextField } from '../../ui/TextField'
 import { IconButton } from '../../ui/IconButton'
 import { TrashIcon } from '../../ui/icons'
 import { Row } from '../../ui/Layout'
@@ -22,7 +22,7 @@ interface Props {
 export function DraftRow({ draft, number, onChange }: Props): ReactElement {
   const [firstText] = useState(draft.text)
   return (
-    <Field
+    <TextField
       wraps
       label={`Step ${number}`}
       defaultValue={firstText}

@@ -10,7 +10,7 @@ import { useState, type ReactElement } from 'react'
 import { useActions } from '../../store/homeStore'
 import { Button } from '../../ui/Button'
 import { Section } from '../../ui/Card'
-import { Field } from '../../ui/Field'
+import { TextField } from '../../ui/TextField'
 import { ArrowDownIcon, ArrowUpIcon, TrashIcon } from '../../ui/icons'
 import { Row } from '../../ui/Layout'
 import { Sheet } from '../../ui/Sheet'
@@ -56,7 +56,7 @@ export function StepSheet({ progress, stepId, onClose }: Props): ReactElement {
 
   return (
     <Sheet title={stepId ? 'Edit step' : 'Add a step'} unsaved={unsaved} onClose={onClose}>
-      <Field
+      <TextField
         {...text.field}
         wraps
         label="Step"

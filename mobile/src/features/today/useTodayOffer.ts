@@ -1,5 +1,6 @@
 /** The step on Today's card. It stays put through a sync, unless it was finished or removed. */
 import {
+  finishedTonight,
   isReturning,
   nextOffer,
   preferencesOf,
@@ -9,6 +10,7 @@ import {
   type Offer,
 } from '@sunpatch/core'
 import { useEffect, useMemo } from 'react'
+import { useClock } from '../../adapters/clock'
 import { useHomeState, useHomeStore } from '../../store/homeStore'
 import { passedToday } from '../../store/slices/today'
 
@@ -16,15 +18,21 @@ export function useTodayOffer(home: Home, today: Day): { offer?: Offer; returnin
   const store = useHomeStore()
   const passed = useHomeState(passedToday)
   const previousVisit = useHomeState((state) => state.notes.visits?.previous)
+  const forMorning = useClock((now) => finishedTonight(home, today, now).join())
   const card = useMemo(() => {
     const { pinned } = store.getState()
     const returning = isReturning(home, today, previousVisit)
     const { reliefRoom } = preferencesOf(home)
     const offer =
       (pinned && stillOpen(home, pinned, today)) ??
-      nextOffer(home, { today, passed, reliefRoom, returning })
+      nextOffer(home, {
+        today,
+        passed: [...passed, ...forMorning.split(',')],
+        reliefRoom,
+        returning,
+      })
     return { offer, returning }
-  }, [store, home, today, passed, previousVisit])
+  }, [store, home, today, passed, forMorning, previousVisit])
   useEffect(() => store.getState().pin(card.offer), [store, card])
   return card
 }

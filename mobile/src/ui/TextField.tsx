@@ -30,7 +30,14 @@ const WRAPPING = {
   blurOnSubmit: true,
 } as const
 
-export function Field({ label, problem, end, besideLabel, wraps, ...input }: Props): ReactElement {
+export function TextField({
+  label,
+  problem,
+  end,
+  besideLabel,
+  wraps,
+  ...input
+}: Props): ReactElement {
   const styles = useStyles()
   return (
     <Column gap="xs">
