@@ -98,7 +98,6 @@ test('closing a sheet with typed text asks first', async ({ phone, page, arrive 
 
 test('a room of 300 tasks draws only those near the screen, and scrolls to the last', async ({
   phone,
-  page,
   arrive,
 }) => {
   const tasks = Object.fromEntries(
@@ -108,9 +107,11 @@ test('a room of 300 tasks draws only those near the screen, and scrolls to the l
   await phone.openRoom('Garage')
   await phone.sees('300 open tasks', 'Box 1')
   expect(await phone.text(/^Box \d+$/).count()).toBeLessThan(60)
-  await page.mouse.move(200, 400)
   await expect(async () => {
-    await page.mouse.wheel(0, 4000)
+    await phone
+      .text(/^Box \d+$/)
+      .last()
+      .scrollIntoViewIfNeeded()
     expect(await phone.text('Box 300').count()).toBe(1)
   }).toPass({ intervals: [100] })
 })

@@ -47,7 +47,6 @@ export function CardList({ parts }: { parts: ListPart[][] }): ReactElement {
     <FlatList
       data={parts.flat()}
       renderItem={renderPart}
-      initialNumToRender={7}
       windowSize={3}
       contentContainerStyle={LIST_PADDING}
     />
