@@ -1,5 +1,5 @@
 /** A text field with its label above it and its problem below. */
-import { createContext, use, type ReactElement, type ReactNode, type Ref } from 'react'
+import { createContext, use, useState, type ReactElement, type ReactNode, type Ref } from 'react'
 import type { TextInput as NativeInput } from 'react-native'
 import { TextInput, type TextInputProps } from 'react-native-paper'
 import { Announced } from './Announced'
@@ -36,9 +36,14 @@ export function TextField({
   end,
   besideLabel,
   wraps,
+  value,
+  defaultValue = '',
+  onChangeText,
   ...input
 }: Props): ReactElement {
   const styles = useStyles()
+  // Given a `defaultValue`, Paper would pass its input both that and a value.
+  const [typed, setTyped] = useState(defaultValue)
   return (
     <Column gap="xs">
       <Row wrap gap="xs">
@@ -52,6 +57,11 @@ export function TextField({
           {...input}
           {...(wraps && WRAPPING)}
           {...use(InputContext)}
+          value={value ?? typed}
+          onChangeText={(text) => {
+            setTyped(text)
+            onChangeText?.(text)
+          }}
           mode="outlined"
           aria-label={label}
           aria-invalid={problem !== undefined}

@@ -2,7 +2,7 @@
 import { doneOn, isKept, listRooms, preferencesOf, type Home } from '@sunpatch/core'
 import type { ReactElement } from 'react'
 import { useClock } from '../../adapters/clock'
-import { useHomeInView } from '../../store/homeStore'
+import { useHomeInView, useHomeState } from '../../store/homeStore'
 import { Band, SettingsButton } from '../../ui/Headers'
 import { HeartIcon } from '../../ui/icons'
 import { Notice } from '../../ui/Notice'
@@ -30,10 +30,15 @@ export function TodayScreen(): ReactElement {
   const { offer, returning } = useTodayOffer(home, today)
   const greeting = useClock(greetingAt)
   const plenty = doneOn(home, today).length >= preferencesOf(home).enough
+  const pushedDown = useHomeState(
+    ({ notes, signInLapsed }) => notes.run !== undefined || signInLapsed,
+  )
+  // With no gap above the shortcuts, a message covers them rather than the card.
+  const crowded = useIsShortScreen() || pushedDown || plenty
 
   return (
     <Screen
-      snackLift={useIsShortScreen() ? 0 : SHORTCUTS_HEIGHT}
+      snackLift={crowded ? 0 : SHORTCUTS_HEIGHT}
       header={
         <Band
           title={returning ? 'Good to see you' : greeting}
