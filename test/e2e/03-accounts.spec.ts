@@ -123,3 +123,26 @@ test('deleting an account leaves nothing, even when a second device pushes after
   await second.sees(/has been erased/)
   expect(await second.storedText()).not.toContain('Rinse the mugs')
 })
+
+test('Sign out does not call a record backed up that the server refused', async ({
+  phone,
+  page,
+  arrive,
+}) => {
+  await arrive()
+  await phone.sync()
+  await page.route('**/syncPush', async (route) => {
+    const results = route
+      .request()
+      .postDataJSON()
+      .data.rows.map(() => ({ outcome: 'refused' }))
+    await route.fulfill({
+      json: { result: { serverTime: Date.now(), results } },
+      headers: { 'Access-Control-Allow-Origin': '*' },
+    })
+  })
+  await phone.taps('Kitchen', 'Settings')
+  await phone.sees(/The server would not take “Kitchen”/)
+  await phone.tap('Sign out')
+  await phone.sees(/only on this device/)
+})

@@ -13,7 +13,7 @@ import { showSnack } from '../../ui/Snack'
 export function AccountSettings(): ReactElement {
   const go = useGo()
   const { account, accounts } = useServices()
-  const unsynced = useHomeState((state) => state.status.waiting > 0)
+  const unsynced = useHomeState(({ status }) => status.waiting > 0 || status.refused.length > 0)
   const [asking, setAsking] = useState(false)
   const signOut = useMutation({
     mutationFn: () => accounts.getState().leave('signedOut'),
