@@ -8,7 +8,7 @@ import { chosenStack, fromRoot, TEST_OFFSET } from './lib/stack'
 import { startEmulators } from './lib/startEmulators'
 import { startWebBuilds } from './lib/webBuilds'
 
-const RIPPLE_MS = 1_000
+const SETTLE_MS = 1_000
 
 runScript(async () => {
   const stack = chosenStack(TEST_OFFSET)
@@ -24,7 +24,7 @@ runScript(async () => {
   async function shoot(name: string, colorScheme: 'light' | 'dark' = 'light'): Promise<void> {
     await page.emulateMedia({ colorScheme })
     await page.mouse.move(0, 0)
-    await page.waitForTimeout(RIPPLE_MS)
+    await page.waitForTimeout(SETTLE_MS)
     await page.screenshot({ path: fromRoot('docs/screenshots', `${name}.png`) })
   }
 

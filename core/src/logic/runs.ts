@@ -94,11 +94,15 @@ export function runTicks(home: Home, run: Run, today: Day): Tick[] {
   )
 }
 
+export function hasOffersLeft(home: Home, run: Run, today: Day): boolean {
+  const finished = finishedOffers(home, run, today)
+  return run.offers.some(({ id }) => !finished.has(id))
+}
+
 /** True while a run has both time and something left to do. */
 export function canResume(home: Home, run: Run, now: Pick<Moment, 'at' | 'date'>): boolean {
   if (run.timer && msLeft(run.timer, now.at) === 0) return false
-  const finished = finishedOffers(home, run, now.date)
-  return run.offers.some(({ id }) => !finished.has(id))
+  return hasOffersLeft(home, run, now.date)
 }
 
 /** The tick that finished each offer, by offer id, whether it was made in the run or elsewhere. */

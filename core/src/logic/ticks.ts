@@ -8,7 +8,8 @@ import { findProgress, isKept } from './progress'
 /** Every device gives the onboarding Session this id, so an account has at most one. */
 export const FIRST_SESSION_ID = '00000000-0000-4000-8000-000000000001'
 
-const DOUBLE_TAP_MS = 350
+/** Two taps within this time are one double tap. */
+export const DOUBLE_TAP_MS = 350
 
 export function sessionFor(home: Home, id: string, kind: Session['kind'], now: Moment): Session {
   return (

@@ -1,10 +1,10 @@
 /** A moment of warm light on Done. It also takes the second half of a double tap. */
+import { DOUBLE_TAP_MS } from '@sunpatch/core'
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
 import { useTheme } from 'react-native-paper'
 import Animated from 'react-native-reanimated'
 import { create } from 'zustand'
-import { DOUBLE_TAP_MS } from './TapShield'
 import { usePalette } from './theme'
 
 const FADE = { animationName: { from: { opacity: 0.2 } }, animationDuration: 250 }

@@ -90,10 +90,10 @@ export function Bar({ title, start, end }: BarProps): ReactElement {
 }
 
 /** With a way back only when there is a screen to go back to. */
-export function BackBar({ title, end }: Omit<BarProps, 'start'>): ReactElement {
+export function BackBar({ title }: { title: string }): ReactElement {
   const { goBack, canGoBack } = useNavigation()
   const back = canGoBack() && <IconButton icon={ChevronLeftIcon} spoken="Back" onPress={goBack} />
-  return <Bar title={title} start={back} end={end} />
+  return <Bar title={title} start={back} />
 }
 
 function FocusedStatusBar({ style }: { style: StatusBarStyle }): ReactElement | null {

@@ -1,9 +1,9 @@
 /** Covers the spot that was just tapped, so a double tap cannot press what slides in under it. */
+import { DOUBLE_TAP_MS } from '@sunpatch/core'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { create } from 'zustand'
 
-export const DOUBLE_TAP_MS = 350
 const REACH = 32
 
 const useSpot = create<{ left: number; top: number } | null>(() => null)

@@ -27,6 +27,7 @@ export function MomentumScreen(): ReactElement {
   const premium = useHomeState((state) => state.premium)
   const receipt = usePremiumAction(() => go.navigate('Receipt'))
   const week = weekOf(home, today)
+  const mondays = premium ? pastMondays(home, today) : []
   const ticks = doneOn(home, today)
   const subtitle =
     week.hearts > 0
@@ -49,7 +50,7 @@ export function MomentumScreen(): ReactElement {
             'chart',
             premium && (
               <Section label="Days you showed up, by week">
-                <WeeksChart home={home} today={today} />
+                <WeeksChart home={home} today={today} pastWeeks={mondays.length} />
               </Section>
             ),
           ),
@@ -77,7 +78,7 @@ export function MomentumScreen(): ReactElement {
           ),
           cardRows(
             'Past weeks',
-            premium ? pastMondays(home, today) : [],
+            mondays,
             (monday) => monday,
             (monday) => <PastWeek week={weekOf(home, monday)} today={today} />,
           ),

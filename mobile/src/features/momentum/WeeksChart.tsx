@@ -1,5 +1,5 @@
 /** Days shown up in each of the last six weeks. */
-import { pastMondays, shiftDay, weekOf, type Day, type Home } from '@sunpatch/core'
+import { shiftDay, weekOf, type Day, type Home } from '@sunpatch/core'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 import { Card } from '../../ui/Card'
@@ -11,10 +11,17 @@ import { Words } from '../../ui/Words'
 const WEEKS = 6
 const DAY_HEIGHT = 13
 
-export function WeeksChart({ home, today }: { home: Home; today: Day }): ReactElement {
+interface Props {
+  home: Home
+  today: Day
+  /** How many earlier weeks the user has. */
+  pastWeeks: number
+}
+
+export function WeeksChart({ home, today, pastWeeks }: Props): ReactElement {
   const styles = useStyles()
   // Weeks from before the user came would read as an absence, so a young chart shows those ahead.
-  const past = Math.min(WEEKS - 1, pastMondays(home, today).length)
+  const past = Math.min(WEEKS - 1, pastWeeks)
   const weeks = Array.from({ length: WEEKS }, (_, place) =>
     weekOf(home, shiftDay(today, 7 * (place - past))),
   )

@@ -21,11 +21,10 @@ const STILL_TICKABLE = 3
 
 export function RunEnding({ control }: { control: RunControl }): ReactElement {
   const go = useGo()
-  const { run, finished, timeIsUp } = control
+  const { run, left, timeIsUp } = control
   const { endRun, undoTick } = useActions()
   const { home, today } = useHome()
   const ticks = runTicks(home, run, today)
-  const left = run.offers.filter(({ id }) => !finished.has(id))
   const first = run.mode === 'first'
   const title = ticks.length > 0 ? tinyThingsDone(ticks.length) : 'You showed up'
   const praise =

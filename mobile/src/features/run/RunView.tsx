@@ -14,7 +14,8 @@ interface Props {
 
 export function RunView({ draft, onEnded }: Props): ReactElement {
   const control = useRun(draft, onEnded)
-  const { run, current, over } = control
+  const { run, over } = control
+  const [current] = control.left
   if (over || !current) return <RunEnding control={control} />
   if (run.mode === 'first') return <FirstRun control={control} offer={current} />
   if (run.mode === 'cantStart') return <CantStartRun control={control} offer={current} />

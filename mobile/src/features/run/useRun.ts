@@ -18,8 +18,8 @@ export interface RunControl {
   begun: boolean
   /** The tick that finished each offer, by offer id. */
   finished: Map<string, string>
-  /** The first offer that is still to do. */
-  current?: Offer
+  /** The offers that are still to do, in order. */
+  left: Offer[]
   timeIsUp: boolean
   /** Everything is done, the time is up, or the user has stopped. */
   over: boolean
@@ -70,7 +70,7 @@ export function useRun(draft: Run, onEnded: () => void): RunControl {
     run,
     begun,
     finished,
-    current: left[0],
+    left,
     timeIsUp,
     over: left.length === 0 || timeIsUp || stopped,
     change: (fields) =>

@@ -1,6 +1,6 @@
 /** One suggested step that is not saved yet. */
 import type { StepDraft } from '@sunpatch/core'
-import { useState, type ReactElement } from 'react'
+import type { ReactElement } from 'react'
 import { TextField } from '../../ui/TextField'
 import { IconButton } from '../../ui/IconButton'
 import { TrashIcon } from '../../ui/icons'
@@ -20,12 +20,11 @@ interface Props {
 }
 
 export function DraftRow({ draft, number, onChange }: Props): ReactElement {
-  const [firstText] = useState(draft.text)
   return (
     <TextField
       wraps
       label={`Step ${number}`}
-      defaultValue={firstText}
+      defaultValue={draft.text}
       problem={draft.problem}
       onChangeText={(text) => onChange({ ...draft, text, problem: undefined })}
       besideLabel={

@@ -1,5 +1,5 @@
 /** The way back to a run that was left going. */
-import { finishedOffers } from '@sunpatch/core'
+import { hasOffersLeft } from '@sunpatch/core'
 import type { ReactElement } from 'react'
 import { useActions, useHomeState } from '../../store/homeStore'
 import { Button } from '../../ui/Button'
@@ -12,10 +12,9 @@ import { RUN_WORDS } from '../run/modes'
 export function RunUnderWay(): ReactElement | null {
   const go = useGo()
   const { endRun } = useActions()
-  const run = useHomeState(({ home, notes, today }) => {
-    const finished = notes.run && finishedOffers(home, notes.run, today)
-    return notes.run?.offers.some(({ id }) => !finished?.has(id)) ? notes.run : undefined
-  })
+  const run = useHomeState(({ home, notes, today }) =>
+    notes.run && hasOffersLeft(home, notes.run, today) ? notes.run : undefined,
+  )
   if (!run) return null
   return (
     <RowsCard>
